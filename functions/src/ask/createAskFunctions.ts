@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createAskFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}

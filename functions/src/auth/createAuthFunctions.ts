@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createAuthFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createDeletionFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createMediaFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createProcessingFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../services";
+
+export function createReminderFunctions(_services: FunctionServices): Record<string, unknown> {
+  return {};
+}
