@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../theme/tokens";
+import { IconButton } from "./IconButton";
+import { ThemedText } from "./ThemedText";
+
+type ScreenHeaderProps = {
+  title?: string;
+  /** Shows a back button and the smaller title of a pushed screen. */
+  onBack?: () => void;
+  /** Controls at the end of the row. */
+  children?: ReactNode;
+};
+
+export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={[styles.header, onBack && styles.headerWithBack]}>
+      {onBack && <IconButton icon="chevron-back" label="Back" iconSize={24} onPress={onBack} />}
+      <View style={styles.title}>
+        {title ? (
+          <ThemedText role="heading" variant={onBack ? "subtitle" : "title"}>
+            {title}
+          </ThemedText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  headerWithBack: { paddingLeft: spacing.xs },
+  // Newsreader sits high in its line box; the padding centres it on the controls.
+  title: { flex: 1, paddingTop: spacing.xs },
+});
