@@ -1,0 +1,5 @@
+import type { AccountServices } from "../../src/types/accountServices";
+
+export function createFakeAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from "../../src/types/reminderServices";
+
+export function createFakeReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CaptureServices } from "../../../src/types/captureServices";
+
+export function createPreviewCaptureServices(): CaptureServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecordingServices } from "../../../src/types/recordingServices";
+
+export function createPreviewRecordingServices(): RecordingServices {
+  return {};
+}

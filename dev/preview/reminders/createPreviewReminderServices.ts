@@ -1,0 +1,5 @@
+import type { ReminderServices } from "../../../src/types/reminderServices";
+
+export function createPreviewReminderServices(): ReminderServices {
+  return {};
+}

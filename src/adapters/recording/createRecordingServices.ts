@@ -1,0 +1,5 @@
+import type { RecordingServices } from "../../types/recordingServices";
+
+export function createRecordingServices(): RecordingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from "../../types/reminderServices";
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function useStartMediaCapture(): (kind: "photo" | "scan" | "document") => void {
+  return () => undefined;
+}

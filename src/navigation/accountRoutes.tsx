@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+export type AccountParamList = Record<never, never>;
+
+export function renderAccountRoutes(): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+export type CaptureParamList = Record<never, never>;
+
+export function renderCaptureRoutes(): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+export type TaskParamList = Record<never, never>;
+
+export function renderTaskRoutes(): ReactNode {
+  return null;
+}
