@@ -23,7 +23,7 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["build", "**/lib", "**/.expo", "dev/public", "android", "ios"]),
+  globalIgnores(["build", "dev/build", "**/lib", "**/.expo", "dev/public", "android", "ios"]),
   expoConfig,
   {
     // TypeScript reports these, and the import plugin parses every dependency to do so.

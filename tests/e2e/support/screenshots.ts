@@ -1,0 +1,26 @@
+import { mkdir } from "node:fs/promises";
+
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+
+export const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  phone: { width: 393, height: 852 },
+  tabletPortrait: { width: 820, height: 1180 },
+  tabletLandscape: { width: 1180, height: 820 },
+};
+
+// A spinner or a waveform never settles.
+const MAX_FRAME_COUNT = 8;
+
+/** Writes screenshots/NAME.png once two consecutive frames are equal. */
+export async function saveScreenshot(page: Page, name: string) {
+  let frame = await page.screenshot();
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) break;
+  }
+  await mkdir("screenshots", { recursive: true });
+  await sharp(frame).png({ palette: true, effort: 4 }).toFile(`screenshots/${name}.png`);
+}
