@@ -1,5 +1,23 @@
-import type { FunctionServices } from "../services";
+import { onRequest } from "firebase-functions/https";
 
-export function createMediaFunctions(_services: FunctionServices): Record<string, unknown> {
-  return {};
+import type { FunctionServices } from "../services";
+import { handleMediaRequest } from "./handleMediaRequest";
+
+export function createMediaFunctions(services: FunctionServices): Record<string, unknown> {
+  return {
+    media: onRequest(
+      {
+        // Requests carry a bearer token and no cookies, so their origin grants nothing.
+        cors: true,
+        secrets: services.secretNames.objectStore,
+        // The runtime buffers each body, of up to 32 MB, and briefly holds it twice.
+        memory: "1GiB",
+        cpu: 1,
+        concurrency: 10,
+        // Allows 25 MB at 400 kbit/s.
+        timeoutSeconds: 540,
+      },
+      (request, response) => handleMediaRequest(services, request, response),
+    ),
+  };
 }
