@@ -1,0 +1,64 @@
+import { MAX_CHUNK_LENGTH } from "../../../domain/limits";
+import { locateOffset, type MemoryText, type PositionedSection } from "../../../domain/memoryText";
+import type { TextRange } from "../../../domain/textSection";
+import { splitIntoStatements } from "../language/splitIntoStatements";
+import type { TextAnalyzer } from "../language/textAnalyzer";
+import { containsRange, shiftRange } from "../language/textRanges";
+import type { ChunkContent } from "./chunk";
+
+// A short focus retrieves best. A long text gets a longer one, which bounds its chunk count.
+const LONG_TEXT_LENGTH = 100_000;
+const FOCUS_LENGTH = { shortText: 200, longText: 600 };
+const MAX_OVERLAP_LENGTH = 300;
+
+/** No chunk crosses a section, so a correction to one section leaves the others' chunks equal. */
+export function splitIntoChunks(
+  memoryText: MemoryText,
+  hasWrappedLines: boolean,
+  analyzeText: TextAnalyzer,
+): ChunkContent[] {
+  const isLongText = memoryText.text.length > LONG_TEXT_LENGTH;
+  const focusLength = isLongText ? FOCUS_LENGTH.longText : FOCUS_LENGTH.shortText;
+  return memoryText.sections.flatMap((section) => {
+    const statements = splitIntoStatements(section.text, hasWrappedLines, analyzeText);
+    return groupStatements(statements, focusLength).map((focus) =>
+      buildChunkContent(section, statements, focus),
+    );
+  });
+}
+
+function groupStatements(statements: TextRange[], maxLength: number): TextRange[] {
+  const groups: TextRange[] = [];
+  for (const statement of statements) {
+    const group = groups.at(-1);
+    if (group && statement.end - group.start <= maxLength) group.end = statement.end;
+    else groups.push({ ...statement });
+  }
+  return groups;
+}
+
+function buildChunkContent(
+  section: PositionedSection,
+  sectionStatements: TextRange[],
+  focus: TextRange,
+): ChunkContent {
+  const spareLength = MAX_CHUNK_LENGTH - (focus.end - focus.start);
+  const overlapLength = Math.min(MAX_OVERLAP_LENGTH, spareLength / 2);
+  const bounds = { start: focus.start - overlapLength, end: focus.end + overlapLength };
+  const statements = sectionStatements.filter((statement) => containsRange(bounds, statement));
+  const start = statements[0]?.start ?? focus.start;
+  const end = statements.at(-1)?.end ?? focus.end;
+  const getStartSec = (offset: number): number | null =>
+    locateOffset({ text: section.text, sections: [section] }, section.start + offset).startSec;
+  return {
+    text: section.text.slice(start, end),
+    startOffset: section.start + start,
+    startSec: getStartSec(start),
+    pageIndex: section.pageIndex,
+    focus: shiftRange(focus, -start),
+    statements: statements.map((statement) => ({
+      ...shiftRange(statement, -start),
+      startSec: getStartSec(statement.start),
+    })),
+  };
+}

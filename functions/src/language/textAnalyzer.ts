@@ -1,0 +1,82 @@
+import { once } from "es-toolkit";
+import { stem } from "porter2";
+import type { Document, PartOfSpeech, WinkMethods } from "wink-nlp";
+
+import type { TextRange } from "../../../domain/textSection";
+
+export type Token = TextRange & {
+  /** Lowercase form, without accents. */
+  word: string;
+  lemma: string;
+  /** Stem of `lemma`. Two tokens match when their terms are equal. */
+  term: string;
+  partOfSpeech: PartOfSpeech;
+  /** False for punctuation and function words. */
+  isContent: boolean;
+};
+
+/** `type` is one of wink-nlp's entity types, such as DATE, MONEY or CARDINAL. */
+export type Entity = TextRange & { type: string };
+
+export type AnalyzedText = {
+  text: string;
+  tokens: Token[];
+  sentences: TextRange[];
+  entities: Entity[];
+};
+
+export type TextAnalyzer = (text: string) => AnalyzedText;
+
+const FUNCTION_PARTS_OF_SPEECH = new Set(["ADP", "AUX", "CCONJ", "DET", "PART", "PRON", "SCONJ"]);
+const LEXICAL_PARTS_OF_SPEECH = new Set(["NOUN", "PROPN", "NUM", "VERB", "ADJ"]);
+
+export const loadTextAnalyzer = once(async (): Promise<TextAnalyzer> => {
+  const { default: createNlp } = await import("wink-nlp");
+  const { default: model } = await import("wink-eng-lite-web-model");
+  const nlp = createNlp(model, ["sbd", "pos", "ner"]);
+  return (text) => {
+    // wink-nlp attaches line breaks to the next sentence; a space keeps every offset.
+    const document = nlp.readDoc(text.replace(/\s/g, " "));
+    const tokens = readTokens(nlp, document, text);
+    const toRange = ([firstIndex = 0, lastIndex = 0]: number[]): TextRange => ({
+      start: tokens[firstIndex]?.start ?? 0,
+      end: tokens[lastIndex]?.end ?? 0,
+    });
+    const sentenceSpans = document.sentences().out(nlp.its.span) as number[][];
+    const entitySpans = document.entities().out(nlp.its.span) as number[][];
+    const entityTypes = document.entities().out(nlp.its.type);
+    return {
+      text,
+      tokens,
+      sentences: sentenceSpans.map(toRange).filter(({ start, end }) => end > start),
+      entities: entitySpans.map((span, index) => ({
+        ...toRange(span),
+        type: entityTypes[index] ?? "",
+      })),
+    };
+  };
+});
+
+function readTokens({ its }: WinkMethods, document: Document, text: string): Token[] {
+  const tokens = document.tokens();
+  const lemmas = tokens.out(its.lemma as typeof its.normal);
+  const partsOfSpeech = tokens.out(its.pos) as PartOfSpeech[];
+  const stopWordFlags = tokens.out(its.stopWordFlag);
+  let end = 0;
+  return tokens.out().map((value, index) => {
+    const start = Math.max(text.indexOf(value, end), end);
+    end = Math.min(start + value.length, text.length);
+    const lemma = normalizeWord(lemmas[index] ?? value);
+    const partOfSpeech = partsOfSpeech[index] ?? "X";
+    const isFunctionWord = stopWordFlags[index]
+      ? !LEXICAL_PARTS_OF_SPEECH.has(partOfSpeech)
+      : FUNCTION_PARTS_OF_SPEECH.has(partOfSpeech);
+    const isContent = !isFunctionWord && /[\p{L}\p{N}]/u.test(value);
+    const word = normalizeWord(value);
+    return { start, end, word, lemma, term: stem(lemma), partOfSpeech, isContent };
+  });
+}
+
+function normalizeWord(word: string): string {
+  return word.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+}

@@ -1,0 +1,25 @@
+import type { TextRange } from "../../../domain/textSection";
+
+export function sliceRange(text: string, { start, end }: TextRange): string {
+  return text.slice(start, end);
+}
+
+export function shiftRange<T extends TextRange>(range: T, offset: number): T {
+  return { ...range, start: range.start + offset, end: range.end + offset };
+}
+
+export function containsRange(outer: TextRange, inner: TextRange): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+export function overlapsRange(first: TextRange, second: TextRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** `pattern` must have the global flag. */
+export function findMatchRanges(text: string, pattern: RegExp): TextRange[] {
+  return [...text.matchAll(pattern)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
