@@ -1,0 +1,67 @@
+import { meanBy } from "es-toolkit";
+
+import { fitLineRegions } from "./fitLineRegions";
+import type { LineRegion, Point } from "./geometry";
+import { resizeImage, type GrayImage } from "./grayImage";
+import { loadPaddleModels } from "./paddleModels";
+
+const DETECTION_PIXEL_COUNT = 1_000_000;
+const MAX_UPSCALE = 1.5;
+const DETECTOR_STRIDE = 32;
+const MIN_PIXEL_PROBABILITY = 0.3;
+const MIN_COMPONENT_PROBABILITY = 0.55;
+const MIN_COMPONENT_PIXEL_COUNT = 10;
+
+/** Finds the text lines of a page. Each may be upside down. */
+export async function detectLines(page: GrayImage): Promise<LineRegion[]> {
+  const scale = Math.min(Math.sqrt(DETECTION_PIXEL_COUNT / page.pixels.length), MAX_UPSCALE);
+  const width = roundToStride(page.width * scale);
+  const height = roundToStride(page.height * scale);
+  const { runDetector } = await loadPaddleModels();
+  const probabilities = await runDetector(await resizeImage(page, width, height));
+
+  const pixelWidth = page.width / width;
+  const pixelHeight = page.height / height;
+  const components = findComponents(probabilities, width)
+    .filter((points) => points.length >= MIN_COMPONENT_PIXEL_COUNT)
+    .filter(
+      (points) =>
+        meanBy(points, ({ x, y }) => probabilities[y * width + x]!) >= MIN_COMPONENT_PROBABILITY,
+    )
+    .map((points) =>
+      points.map(({ x, y }) => ({ x: (x + 0.5) * pixelWidth, y: (y + 0.5) * pixelHeight })),
+    );
+  return fitLineRegions(components, Math.sqrt(pixelWidth * pixelHeight));
+}
+
+function roundToStride(length: number): number {
+  return Math.max(1, Math.round(length / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
+}
+
+/** Returns the 4-connected components of the pixels above MIN_PIXEL_PROBABILITY. */
+function findComponents(probabilities: Float32Array, width: number): Point[][] {
+  const isVisited = new Uint8Array(probabilities.length);
+  const components: Point[][] = [];
+
+  function visitPixel(x: number, y: number, component: Point[]): void {
+    const index = y * width + x;
+    if (x < 0 || x >= width || isVisited[index] !== 0) return;
+    isVisited[index] = 1;
+    if (probabilities[index]! > MIN_PIXEL_PROBABILITY) component.push({ x, y });
+  }
+
+  for (let index = 0; index < probabilities.length; index++) {
+    if (isVisited[index] || probabilities[index]! <= MIN_PIXEL_PROBABILITY) continue;
+    const component: Point[] = [];
+    visitPixel(index % width, Math.floor(index / width), component);
+    // The component doubles as the queue of the breadth-first search.
+    for (const { x, y } of component) {
+      visitPixel(x - 1, y, component);
+      visitPixel(x + 1, y, component);
+      visitPixel(x, y - 1, component);
+      visitPixel(x, y + 1, component);
+    }
+    components.push(component);
+  }
+  return components;
+}

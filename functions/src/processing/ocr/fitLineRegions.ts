@@ -1,0 +1,85 @@
+import { clamp, maxBy, meanBy, minBy, range, sumBy } from "es-toolkit";
+
+import { rotatePoint, type LineRegion, type Point } from "./geometry";
+
+type PrincipalAxis = { angle: number; elongation: number };
+
+/** The detector marks a shrunken core of each line; this is DBNet's factor for growing it back. */
+const UNCLIP_RATIO = 2.2;
+const END_RATIO = 1;
+/** Below this ratio of length to thickness, a component's shape does not give its direction. */
+const MIN_RELIABLE_ELONGATION = 4;
+const SEGMENT_LENGTH_IN_THICKNESSES = 10;
+
+/**
+ * Fits a band to each component of the detector's map. Points are in image pixels, `pixelSize`
+ * apart. All lines that are parallel to the page's dominant axis point the same way.
+ */
+export function fitLineRegions(components: Point[][], pixelSize: number): LineRegion[] {
+  const axes = components.map(computePrincipalAxis);
+  const pageAngle = computeDominantAngle(axes);
+  return components.map((points, index) => {
+    const { angle, elongation } = axes[index]!;
+    if (elongation < MIN_RELIABLE_ELONGATION) return fitLineRegion(points, pageAngle, pixelSize);
+    const alignedAngle = Math.cos(angle - pageAngle) < 0 ? angle + Math.PI : angle;
+    return fitLineRegion(points, alignedAngle, pixelSize);
+  });
+}
+
+function computePrincipalAxis(points: Point[]): PrincipalAxis {
+  const center = computeCentroid(points);
+  const varianceX = meanBy(points, ({ x }) => (x - center.x) ** 2);
+  const varianceY = meanBy(points, ({ y }) => (y - center.y) ** 2);
+  const covariance = meanBy(points, ({ x, y }) => (x - center.x) * (y - center.y));
+  const total = varianceX + varianceY;
+  const difference = Math.hypot(varianceX - varianceY, 2 * covariance);
+  return {
+    angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
+    elongation: Math.sqrt((total + difference) / Math.max(total - difference, 1)),
+  };
+}
+
+/** An axis repeats every 180 degrees, so the circular mean is taken over doubled angles. */
+function computeDominantAngle(axes: PrincipalAxis[]): number {
+  const elongatedAxes = axes.filter(({ elongation }) => elongation >= MIN_RELIABLE_ELONGATION / 2);
+  const sine = sumBy(elongatedAxes, ({ angle, elongation }) => elongation * Math.sin(2 * angle));
+  const cosine = sumBy(elongatedAxes, ({ angle, elongation }) => elongation * Math.cos(2 * angle));
+  return Math.atan2(sine, cosine) / 2;
+}
+
+function fitLineRegion(points: Point[], angle: number, pixelSize: number): LineRegion {
+  const levelPoints = points.map((point) => rotatePoint(point, -angle));
+  const left = minBy(levelPoints, ({ x }) => x)!.x - pixelSize / 2;
+  const right = maxBy(levelPoints, ({ x }) => x)!.x + pixelSize / 2;
+  const area = points.length * pixelSize ** 2;
+  const length = right - left;
+  const thickness = area / length;
+  const margin = (UNCLIP_RATIO * area) / (2 * (length + thickness));
+
+  const segmentCount = Math.ceil(length / (thickness * SEGMENT_LENGTH_IN_THICKNESSES));
+  const segments: Point[][] = range(segmentCount).map(() => []);
+  for (const point of levelPoints) {
+    segments[Math.floor(((point.x - left) / length) * segmentCount)]!.push(point);
+  }
+  const knots = segments.map(computeCentroid);
+  const vertexCount = 2 * segmentCount + 1;
+  const centerline = range(vertexCount).map((index) => {
+    const x =
+      left - margin * END_RATIO + ((length + 2 * margin * END_RATIO) * index) / (vertexCount - 1);
+    return rotatePoint({ x, y: interpolateY(knots, x) }, angle);
+  });
+  return { centerline, height: thickness + 2 * margin };
+}
+
+/** Interpolates linearly between `knots`, and extrapolates past the first and the last. */
+function interpolateY(knots: Point[], x: number): number {
+  if (knots.length === 1) return knots[0]!.y;
+  const precedingIndex = knots.findLastIndex((knot) => knot.x <= x);
+  const index = clamp(precedingIndex, 0, knots.length - 2);
+  const [start, end] = [knots[index]!, knots[index + 1]!];
+  return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
+}
+
+function computeCentroid(points: Point[]): Point {
+  return { x: meanBy(points, ({ x }) => x), y: meanBy(points, ({ y }) => y) };
+}

@@ -1,0 +1,51 @@
+import sharp from "sharp";
+
+import { UserFacingError } from "../../../../domain/errors";
+import { MAX_IMAGE_PIXEL_COUNT } from "../../../../domain/limits";
+
+/** One byte a pixel, row by row. */
+export type GrayImage = { pixels: Uint8Array; width: number; height: number };
+
+const MAX_DECODED_PIXEL_COUNT = 8_000_000;
+const PIXELS_PER_MEGAPIXEL = 1_000_000;
+
+/** Applies the EXIF orientation, and shrinks the image to at most MAX_DECODED_PIXEL_COUNT. */
+export async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
+  const { width, height } = await readDisplayedSize(bytes).catch(throwUndecodable);
+  const pixelCount = width * height;
+  if (pixelCount > MAX_IMAGE_PIXEL_COUNT) {
+    throw new UserFacingError(
+      `pixelCount=${pixelCount} exceeds MAX_IMAGE_PIXEL_COUNT=${MAX_IMAGE_PIXEL_COUNT}`,
+      `This image is ${Math.ceil(pixelCount / PIXELS_PER_MEGAPIXEL)} megapixels. ` +
+        `Text can be read from images of up to ${MAX_IMAGE_PIXEL_COUNT / PIXELS_PER_MEGAPIXEL} megapixels.`,
+    );
+  }
+  const scale = Math.min(1, Math.sqrt(MAX_DECODED_PIXEL_COUNT / pixelCount));
+  const decoder = sharp(bytes, { autoOrient: true, failOn: "error" })
+    .flatten({ background: "white" })
+    .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: "fill" });
+  return renderGrayImage(decoder).catch(throwUndecodable);
+}
+
+export function resizeImage(image: GrayImage, width: number, height: number): Promise<GrayImage> {
+  const raw = { width: image.width, height: image.height, channels: 1 } as const;
+  return renderGrayImage(sharp(image.pixels, { raw }).resize(width, height, { fit: "fill" }));
+}
+
+async function readDisplayedSize(bytes: Uint8Array): Promise<{ width: number; height: number }> {
+  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
+  return metadata.autoOrient;
+}
+
+async function renderGrayImage(pipeline: ReturnType<typeof sharp>): Promise<GrayImage> {
+  const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+function throwUndecodable(cause: unknown): never {
+  throw new UserFacingError(
+    "image bytes could not be decoded",
+    "This image is damaged or in a format that can't be read.",
+    { cause },
+  );
+}

@@ -1,0 +1,24 @@
+import { sumBy } from "es-toolkit";
+
+export type Word = {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+  /** Horizontal extent in the line's crop, in pixels. */
+  left: number;
+  right: number;
+};
+
+export function joinWords(words: Word[]): string {
+  return words.map((word) => word.text).join(" ");
+}
+
+export function countCharacters(words: Word[]): number {
+  return sumBy(words, (word) => word.text.length);
+}
+
+/** Mean over characters; 0 if there are none. */
+export function computeMeanConfidence(words: Word[]): number {
+  const confidenceSum = sumBy(words, (word) => word.confidence * word.text.length);
+  return confidenceSum / Math.max(countCharacters(words), 1);
+}
