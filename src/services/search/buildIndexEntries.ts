@@ -1,0 +1,71 @@
+import { delay } from "es-toolkit";
+
+import type { Memory } from "../../../domain/memory";
+import { summarizeMemory, type MemorySummary } from "../../../domain/memorySummary";
+import type { TextLocation } from "../../../domain/memoryText";
+import type { MemoryContent } from "../../types/memoryIndex";
+import { TITLE_FRAGMENT_INDEX } from "./indexSchema";
+import { listTerms } from "./indexTerms";
+import { splitIntoFragments, type Fragment } from "./splitIntoFragments";
+import { BOUNDARIES } from "./tokenBoundary";
+import { tokenizeText, type Token } from "./tokenizeText";
+import { joinPhraseKeys } from "./tokenKeys";
+
+type IndexedFragment = TextLocation & {
+  fragmentIndex: number;
+  text: string;
+  normalizedText: string;
+};
+
+/** Everything that the index stores for one memory. */
+export type IndexEntry = {
+  summary: MemorySummary;
+  fragments: IndexedFragment[];
+  terms: Map<string, { firstFragmentIndex: number; matchCount: number }>;
+};
+
+/** Tokenising a long document yields to the event loop at this interval, to keep the UI responsive. */
+const FRAGMENTS_PER_TASK = 200;
+
+/** If `contents` has a memory more than once, its last version is used. */
+export function buildIndexEntries(contents: MemoryContent[]): Promise<IndexEntry[]> {
+  const contentsById = new Map(contents.map((content) => [content.memory.id, content]));
+  return Promise.all([...contentsById.values()].map(buildIndexEntry));
+}
+
+async function buildIndexEntry({ memory, memoryText }: MemoryContent): Promise<IndexEntry> {
+  const summary = summarizeMemory(memory, memoryText.text);
+  const entry: IndexEntry = { summary, fragments: [], terms: new Map() };
+  for (const fragment of splitIntoFragments(memoryText)) {
+    addFragment(entry, fragment, entry.fragments.length);
+    if (entry.fragments.length % FRAGMENTS_PER_TASK === 0) await delay(0);
+  }
+  addFragment(entry, buildTitleFragment(memory), TITLE_FRAGMENT_INDEX);
+  return entry;
+}
+
+function addFragment(entry: IndexEntry, fragment: Fragment, fragmentIndex: number): void {
+  const { text, tokens, location } = fragment;
+  const normalizedText = joinPhraseKeys(tokens);
+  entry.fragments.push({ fragmentIndex, text, normalizedText, ...location });
+  for (const term of listTerms(tokens)) {
+    const statistics = entry.terms.get(term);
+    if (statistics) statistics.matchCount += 1;
+    else entry.terms.set(term, { firstFragmentIndex: fragmentIndex, matchCount: 1 });
+  }
+}
+
+function buildTitleFragment({ title, fileName }: Memory): Fragment {
+  return {
+    // A result always shows its title, so only a file name that a title hides needs a snippet.
+    text: title && fileName ? fileName : "",
+    tokens: [title, fileName].flatMap((field) => tokenizeField(field ?? "")),
+    location: { pageIndex: null, startSec: null },
+  };
+}
+
+function tokenizeField(text: string): Token[] {
+  return [...tokenizeText(text)].map((token, tokenIndex) =>
+    tokenIndex === 0 ? { ...token, boundary: BOUNDARIES.field } : token,
+  );
+}

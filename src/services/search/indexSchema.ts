@@ -1,0 +1,69 @@
+/** Increment after any change to the tables, the tokeniser or MemorySummary: the index rebuilds. */
+export const SCHEMA_VERSION = 1;
+
+/**
+ * Row ids are numbers in this base, so that FTS5's list of row ids for a term is all that ranking
+ * needs, and a memory's rows are one range.
+ *
+ *   fragment id = (memoryKey, fragmentIndex)
+ *   posting     = (memoryKey, index of the fragment with the first match, matchCount)
+ */
+export const ID_BASE = 2 ** 16;
+export const MAX_MATCH_COUNT = ID_BASE - 1;
+/** The fragment that stands for the title and file name. It sorts after the text's fragments. */
+export const TITLE_FRAGMENT_INDEX = ID_BASE - 1;
+
+// Text is normalised before it reaches FTS5, whose tokeniser only has to split at spaces.
+const TOKENIZER = `"ascii tokenchars '.:-+#=*'"`;
+
+export const SCHEMA_SQL = `
+  CREATE TABLE memories (
+    memory_key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    area TEXT NOT NULL AS (summary ->> 'area') STORED,
+    status TEXT NOT NULL AS (summary ->> 'status') STORED,
+    created_at INTEGER NOT NULL AS (summary ->> 'createdAt') STORED,
+    summary TEXT NOT NULL
+  );
+  CREATE INDEX memories_by_time ON memories (created_at, id);
+  CREATE INDEX memories_by_area ON memories (area, created_at, id);
+  CREATE INDEX memories_by_status ON memories (status);
+
+  -- The original text in short slices, from which snippets are cut.
+  CREATE TABLE fragments (
+    id INTEGER PRIMARY KEY,
+    normalized_offset INTEGER NOT NULL,
+    page_index INTEGER,
+    start_sec REAL,
+    text TEXT NOT NULL
+  );
+
+  -- Each distinct term of a memory, once, in the row whose id is its posting.
+  CREATE VIRTUAL TABLE terms USING fts5(
+    term_list, content='', contentless_delete=1, detail=none, tokenize=${TOKENIZER}
+  );
+  CREATE VIRTUAL TABLE term_postings USING fts5vocab(terms, instance);
+
+  -- Each memory's normalised words in order; the row id is memory_key.
+  CREATE VIRTUAL TABLE phrases USING fts5(normalized_text, columnsize=0, tokenize=${TOKENIZER});
+
+  -- Candidates for spelling correction.
+  CREATE TABLE words (
+    first_letter TEXT NOT NULL,
+    last_letter TEXT NOT NULL,
+    length INTEGER NOT NULL,
+    word TEXT NOT NULL,
+    letter_mask INTEGER NOT NULL,
+    PRIMARY KEY (first_letter, length, word)
+  ) WITHOUT ROWID;
+  CREATE INDEX words_by_last_letter ON words (last_letter, length, letter_mask);
+
+  CREATE TRIGGER delete_memory_text AFTER DELETE ON memories BEGIN
+    DELETE FROM phrases WHERE rowid = old.memory_key;
+    DELETE FROM fragments
+      WHERE id >= old.memory_key * ${ID_BASE} AND id < (old.memory_key + 1) * ${ID_BASE};
+    DELETE FROM terms
+      WHERE rowid >= old.memory_key * ${ID_BASE ** 2}
+        AND rowid < (old.memory_key + 1) * ${ID_BASE ** 2};
+  END;
+`;
