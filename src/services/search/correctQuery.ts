@@ -45,13 +45,11 @@ async function selectCorrection(
   if (clause.isQuoted) return undefined;
   const isPrefix = clause.patterns.some((pattern) => pattern.isPrefix);
   const spellings = await findSpellings(database, clause.key, isPrefix);
-  const respelledClauses = spellings.slice(0, MAX_SPELLINGS_PER_WORD).map(
-    ({ word }): Clause => ({
-      ...clause,
-      key: word,
-      patterns: [{ kind: "compound", key: word, isPrefix: false }],
-    }),
-  );
+  const respelledClauses = spellings.slice(0, MAX_SPELLINGS_PER_WORD).map(({ word }): Clause => ({
+    ...clause,
+    key: word,
+    patterns: [{ kind: "compound", key: word, isPrefix: false }],
+  }));
   const corrections = (await readPostings(database, respelledClauses))
     .map((postings, spellingIndex) => ({
       word: postings.clause.key,

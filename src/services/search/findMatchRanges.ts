@@ -40,7 +40,11 @@ export function mergeRanges(ranges: TextRange[]): TextRange[] {
   return mergedRanges;
 }
 
-function findCompoundEnd(tokens: Token[], startIndex: number, pattern: Pattern): number | undefined {
+function findCompoundEnd(
+  tokens: Token[],
+  startIndex: number,
+  pattern: Pattern,
+): number | undefined {
   const keyIndex = listCompoundKeys(tokens, startIndex).findIndex((key) =>
     pattern.isPrefix ? key.startsWith(pattern.key) : key === pattern.key,
   );

@@ -41,7 +41,11 @@ function groupTokens(query: string): TokenGroup[] {
   for (const token of tokenizeText(query)) {
     const quotation = quotations.find(({ start, end }) => start < token.start && token.start < end);
     const group = groups.at(-1);
-    if (group && group.quotation === quotation && (quotation || continuesWord(query, group, token))) {
+    if (
+      group &&
+      group.quotation === quotation &&
+      (quotation || continuesWord(query, group, token))
+    ) {
       group.tokens.push(token);
       group.end = token.end;
     } else {

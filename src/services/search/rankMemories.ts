@@ -16,7 +16,9 @@ export function intersectPostings(clauses: ClausePostings[], memoryKeys: number[
     memoryKeys,
   );
   return matchedKeys.map((memoryKey) => {
-    const clauseHits = hitMaps.map((hits) => hits.get(memoryKey)).filter((hit) => hit !== undefined);
+    const clauseHits = hitMaps
+      .map((hits) => hits.get(memoryKey))
+      .filter((hit) => hit !== undefined);
     return { memoryKey, matchCount: sumBy(clauseHits, (hit) => hit.matchCount), clauseHits };
   });
 }

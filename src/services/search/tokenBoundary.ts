@@ -48,7 +48,8 @@ export function classifyBoundary(
   const sharedKind = previous.kind === next.kind ? next.kind : null;
   if (sharedKind === "digits") return classifyDigitBoundary(previous.key, gap, next.key);
   if (gap === " ") return BOUNDARIES.word;
-  if (sharedKind === "unspaced") return gap.trim() === "" ? BOUNDARIES.word : BOUNDARIES.punctuation;
+  if (sharedKind === "unspaced")
+    return gap.trim() === "" ? BOUNDARIES.word : BOUNDARIES.punctuation;
   if (!isAlphanumeric(previous) || !isAlphanumeric(next)) return BOUNDARIES.word;
   if (sharedKind === "letters" && LINE_BREAK_HYPHEN_PATTERN.test(gap)) return BOUNDARIES.insideWord;
   if (APOSTROPHE_PATTERN.test(gap)) {
@@ -60,7 +61,8 @@ export function classifyBoundary(
 /** Long groups join, so "555-0142" equals "5550142"; short ones do not, so "1/2" is not "12". */
 function classifyDigitBoundary(previousKey: string, gap: string, nextKey: string): TokenBoundary {
   const separator = gap.normalize("NFKC");
-  if (separator === ".") return isStandalone(nextKey) ? BOUNDARIES.dottedNumber : BOUNDARIES.decimal;
+  if (separator === ".")
+    return isStandalone(nextKey) ? BOUNDARIES.dottedNumber : BOUNDARIES.decimal;
   if (separator === ":") return isStandalone(nextKey) ? BOUNDARIES.word : BOUNDARIES.time;
   if (separator === " " && isStandalone(previousKey) && isStandalone(nextKey)) {
     return BOUNDARIES.connector;

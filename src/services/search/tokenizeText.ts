@@ -9,7 +9,16 @@ import { BOUNDARIES, classifyBoundary, type TokenBoundary, type TokenKind } from
 export type Token = TextRange & { kind: TokenKind; key: string; boundary: TokenBoundary };
 
 // Korean has spaces, but attaches particles to its words.
-const UNSPACED_SCRIPTS = ["Han", "Hiragana", "Katakana", "Hangul", "Thai", "Lao", "Khmer", "Myanmar"];
+const UNSPACED_SCRIPTS = [
+  "Han",
+  "Hiragana",
+  "Katakana",
+  "Hangul",
+  "Thai",
+  "Lao",
+  "Khmer",
+  "Myanmar",
+];
 const UNSPACED_CLASS = `${UNSPACED_SCRIPTS.map((script) => `\\p{Script=${script}}`).join("")}ーｰ`;
 // Half-width voicing marks and decomposed Hangul vowels and finals belong to the previous character.
 const UNSPACED = `[${UNSPACED_CLASS}][\\p{M}\\uFF9E\\uFF9F\\u1160-\\u11FF]{0,8}`;
@@ -39,7 +48,8 @@ export function* tokenizeText(text: string): Generator<Token> {
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const token = createToken(text, match);
     if (token.key === "") continue;
-    if (previous) token.boundary = classifyBoundary(previous, readGap(text, previous, token), token);
+    if (previous)
+      token.boundary = classifyBoundary(previous, readGap(text, previous, token), token);
     yield token;
     previous = token;
   }
