@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 
 /** Yields the query's results a page at a time. The caller may change or delete what it is given. */
 export async function* readQueryPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {

@@ -2,9 +2,12 @@ import type { TextSection } from "../../../domain/textSection";
 
 /** The result for one page or one 10-minute segment. */
 export type ExtractedUnit = {
+  /** Processing splits a section that is longer than MAX_SECTION_LENGTH. */
   sections: TextSection[];
   /** JPEG rendering of a PDF page. */
   pageImage?: Buffer;
+  /** Small JPEG for list rows; only the first page has one. */
+  thumbnail?: Buffer;
 };
 
 /**
@@ -18,3 +21,6 @@ export interface Extractor {
   extractUnit(unitIndex: number): Promise<ExtractedUnit>;
   close(): Promise<void>;
 }
+
+/** A memory's uploaded files, read one at a time. `readFile` rejects with MissingFileError. */
+export type MediaSource = { fileCount: number; readFile(fileIndex: number): Promise<Buffer> };

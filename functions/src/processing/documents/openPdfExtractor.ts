@@ -1,0 +1,62 @@
+import type { PDFPageProxy } from "pdfjs-dist";
+
+import type { Extractor } from "../extractor";
+import { createThumbnail } from "../images/createThumbnail";
+import { buildPdfPageText, type PageText } from "./buildPdfPageText";
+import { createDamagedError, validatePageCount } from "./documentErrors";
+import { loadPdf } from "./loadPdf";
+import { planPdfOcr, type PagePlan } from "./planPdfOcr";
+import { readPdfRuns } from "./readPdfRuns";
+import { hasScanSizedImage, renderPdfPage } from "./renderPdfPage";
+
+type ExtractedPage = PageText & { isUnclear: boolean; pageImage: Buffer };
+
+// OCR also reads a sparse text layer, less exactly, so it replaces the layer only if it finds more.
+const MIN_OCR_LENGTH_RATIO = 1.2;
+
+export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
+  const pdf = await loadPdf(bytes);
+  let plans: PagePlan[];
+  try {
+    validatePageCount(pdf.numPages);
+    plans = planPdfOcr(await readPdfRuns(pdf));
+  } catch (error) {
+    await pdf.destroy();
+    throw createDamagedError(error);
+  }
+
+  return {
+    unit: "page",
+    unitCount: plans.length,
+    async extractUnit(pageIndex) {
+      const plan = plans[pageIndex];
+      if (!plan) throw new RangeError(`pageIndex=${pageIndex} exceeds pageCount=${plans.length}`);
+      const page = await pdf.getPage(pageIndex + 1);
+      const { pageImage, ...content } = await extractPage(page, plan).finally(() => page.cleanup());
+      return {
+        sections: [{ ...content, pageIndex, startSec: null }],
+        pageImage,
+        thumbnail: pageIndex === 0 ? await createThumbnail(pageImage) : undefined,
+      };
+    },
+    close: () => pdf.destroy(),
+  };
+}
+
+async function extractPage(page: PDFPageProxy, plan: PagePlan): Promise<ExtractedPage> {
+  const viewport = page.getViewport({ scale: 1 });
+  const layerText = buildPdfPageText(plan, viewport);
+  const isSparse = plan.textLayer === "sparse";
+  const needsOcr = plan.textLayer === "missing" || (isSparse && (await hasScanSizedImage(page)));
+  if (!needsOcr || !plan.isOcrAllowed) {
+    return { ...layerText, isUnclear: needsOcr, pageImage: await renderPdfPage(page, "display") };
+  }
+
+  const pageImage = await renderPdfPage(page, "ocr");
+  const { recognizePage } = await import("../ocr/recognizePage");
+  const recognized = await recognizePage(pageImage);
+  if (isSparse && recognized.text.length < layerText.text.length * MIN_OCR_LENGTH_RATIO) {
+    return { ...layerText, isUnclear: recognized.isUnclear, pageImage };
+  }
+  return { ...recognized, pageImage };
+}
