@@ -12,5 +12,6 @@ export const COLLECTIONS = {
   reminderDeliveries: "reminderDeliveries",
   magicLinks: "magicLinks",
   rateLimits: "rateLimits",
+  tokenRevocations: "tokenRevocations",
   deletedAccounts: "deletedAccounts",
 } as const;

@@ -1,3 +1,4 @@
+import type { DecodedIdToken } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 import {
   HttpsError,
@@ -41,23 +42,33 @@ export function parseRequestData<T>(request: CallableRequest, schema: z.ZodType<
   );
 }
 
-/** ID tokens outlive account deletion by up to an hour, so each function checks this marker. */
 export async function isAccountDeleted(firestore: Firestore, userId: string): Promise<boolean> {
   const marker = await firestore.collection(COLLECTIONS.deletedAccounts).doc(userId).get();
   return marker.exists;
+}
+
+/** An ID token outlives its account, and the revocation of its sign-in, by up to an hour. */
+export async function isTokenRevoked(
+  firestore: Firestore,
+  token: DecodedIdToken,
+): Promise<boolean> {
+  const [isDeleted, revocation] = await Promise.all([
+    isAccountDeleted(firestore, token.uid),
+    firestore.collection(COLLECTIONS.tokenRevocations).doc(token.uid).get(),
+  ]);
+  return isDeleted || (revocation.exists && token.auth_time < revocation.get("revokedAtSec"));
 }
 
 export async function requireUserId(
   firestore: Firestore,
   request: CallableRequest,
 ): Promise<string> {
-  const userId = request.auth?.uid;
-  if (!userId || (await isAccountDeleted(firestore, userId))) {
+  if (!request.auth || (await isTokenRevoked(firestore, request.auth.token))) {
     throw createRefusal(
       "unauthenticated",
-      "request has no ID token of a live account",
+      "ID token is missing or revoked",
       "Sign in again to continue.",
     );
   }
-  return userId;
+  return request.auth.uid;
 }
