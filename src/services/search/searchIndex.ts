@@ -9,6 +9,7 @@ import { readPostings } from "./readPostings";
 
 type SearchRequest = { text: string; offset: number; limit: number };
 
+export const SEARCH_PAGE_SIZE = 20;
 const MAX_SEARCH_QUERY_LENGTH = 500;
 
 /** `memoryKeys` lists the memories to search, newest first. */
