@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+
+import { serverTimestamp } from "firebase/firestore";
+
+import { buildCorrectionId } from "../../../domain/textSection";
+import { buildEmail, OWNER_ID } from "./rulesEnvironment";
+
+export function buildRecord(overrides = {}) {
+  return {
+    id: randomUUID(),
+    userId: OWNER_ID,
+    createdAt: 1,
+    updatedAt: 1,
+    deletedAt: null,
+    serverUpdatedAt: serverTimestamp(),
+    ...overrides,
+  };
+}
+
+export function buildTombstone({ id, userId }) {
+  return { id, userId, deletedAt: 2, serverUpdatedAt: serverTimestamp() };
+}
+
+export function buildEdit(fields) {
+  return { updatedAt: 2, serverUpdatedAt: serverTimestamp(), ...fields };
+}
+
+export function buildNote(overrides = {}) {
+  return buildRecord({
+    kind: "note",
+    title: null,
+    area: "none",
+    body: "Buy stamps",
+    mediaIds: [],
+    mediaMime: null,
+    fileName: null,
+    durationSec: null,
+    status: "processing",
+    revision: 1,
+    transcript: null,
+    extractedText: null,
+    pageCount: null,
+    progress: null,
+    errorMessage: null,
+    failedStep: null,
+    ...overrides,
+  });
+}
+
+export function buildScan(overrides = {}) {
+  const media = { mediaIds: ["first", "second"], mediaMime: "image/jpeg" };
+  return buildNote({ kind: "scan", body: null, ...media, ...overrides });
+}
+
+export function buildTask(overrides = {}) {
+  return buildRecord({
+    memoryId: null,
+    title: "Call the plumber",
+    note: null,
+    area: "home",
+    dueAt: null,
+    remindOffsetMin: null,
+    reminderId: null,
+    snoozedUntil: null,
+    done: false,
+    doneAt: null,
+    ...overrides,
+  });
+}
+
+export function buildCorrection({ id: memoryId, userId }, overrides = {}) {
+  const id = buildCorrectionId(memoryId, 0);
+  return buildRecord({ id, userId, memoryId, sectionIndex: 0, text: "Total £40", ...overrides });
+}
+
+export function buildProfile(userId, overrides = {}) {
+  return {
+    id: userId,
+    userId,
+    email: buildEmail(userId),
+    createdAt: 1,
+    pushToken: null,
+    reminderEmailsEnabled: false,
+    timeZone: "Europe/London",
+    ...overrides,
+  };
+}
