@@ -1,0 +1,54 @@
+import { partition } from "es-toolkit";
+
+import type { MemoryIndex } from "../../types/memoryIndex";
+import { editEntry } from "../sync/entryTransitions";
+import type { LibraryStores } from "./libraryStores";
+import { groupCorrectionIds, readMemoryBatches } from "./memoryContent";
+import type { ChangedMemory } from "./memoryJournal";
+import { buildMemoryDirectoryPath } from "./memoryPaths";
+
+/** Makes everything that depends on these memories agree with the offline copy. Idempotent. */
+export async function reconcileMemories(
+  stores: LibraryStores,
+  memoryIndex: MemoryIndex,
+  changedMemories: ChangedMemory[],
+): Promise<void> {
+  const getId = ({ id }: ChangedMemory): string => id;
+  const deletedIds = await stores.memories.findDeletedIds(changedMemories.map(getId));
+  const [textChanges, metadataChanges] = partition(
+    changedMemories.filter(({ id }) => !deletedIds.has(id)),
+    ({ isTextChanged }) => isTextChanged,
+  );
+
+  if (deletedIds.size > 0) {
+    await memoryIndex.removeMemories([...deletedIds]);
+    await removeDependentData(stores, deletedIds);
+  }
+  for await (const contents of readMemoryBatches(stores, textChanges.map(getId))) {
+    await memoryIndex.upsertMemories(contents);
+  }
+  if (metadataChanges.length > 0) {
+    await memoryIndex.updateMetadata(await stores.memories.readRecords(metadataChanges.map(getId)));
+  }
+}
+
+async function removeDependentData(stores: LibraryStores, memoryIds: Set<string>): Promise<void> {
+  const { context, corrections } = stores;
+  await unlinkTasks(stores, memoryIds);
+
+  // The server purges a deleted memory's corrections without tombstones, so no pull removes them.
+  const correctionIdsByMemory = await groupCorrectionIds(stores);
+  const correctionIds = [...memoryIds].flatMap((id) => correctionIdsByMemory.get(id) ?? []);
+  await corrections.updateEntries(new Map(correctionIds.map((id) => [id, () => null])));
+
+  for (const memoryId of memoryIds) {
+    await context.fileStore.deletePath(buildMemoryDirectoryPath(context.userId, memoryId));
+  }
+}
+
+async function unlinkTasks({ tasks }: LibraryStores, memoryIds: Set<string>): Promise<void> {
+  for (const { id, memoryId } of await tasks.readRecords(await tasks.listIds())) {
+    if (memoryId === null || !memoryIds.has(memoryId)) continue;
+    await tasks.updateLiveEntry(id, (entry) => editEntry(entry, { memoryId: null }));
+  }
+}

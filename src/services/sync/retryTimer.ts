@@ -1,0 +1,30 @@
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export type RetryTimer = {
+  /** Schedules a retry unless one is scheduled. Each retry doubles the next delay. */
+  schedule(): void;
+  resetDelay(): void;
+  cancel(): void;
+};
+
+export function createRetryTimer(retry: () => void): RetryTimer {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let delayMs = INITIAL_RETRY_DELAY_MS;
+  return {
+    schedule() {
+      timeoutId ??= setTimeout(() => {
+        timeoutId = undefined;
+        delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS);
+        retry();
+      }, delayMs);
+    },
+    resetDelay() {
+      delayMs = INITIAL_RETRY_DELAY_MS;
+    },
+    cancel() {
+      clearTimeout(timeoutId);
+      timeoutId = undefined;
+    },
+  };
+}
