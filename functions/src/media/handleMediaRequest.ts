@@ -1,7 +1,8 @@
+import type { DecodedIdToken } from "firebase-admin/auth";
 import type { HttpsFunction, Request } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
-import { isAccountDeleted } from "../callable";
+import { isTokenRevoked } from "../callable";
 import { getMemoryReference } from "../memoryDocuments";
 import type { FunctionServices } from "../services";
 import { deleteMediaFile, saveMediaFile, type FileKey } from "./mediaFiles";
@@ -42,22 +43,26 @@ async function routeRequest(
   request: Request,
   response: Response,
 ): Promise<void> {
-  const key = { userId: await verifyUserId(services, request), ...parseMediaPath(request.path) };
-  const accessError = await findAccessError(services, key);
+  const token = await verifyIdToken(services, request);
+  const key = { userId: token.uid, ...parseMediaPath(request.path) };
+  const accessError = await findAccessError(services, token, key.memoryId);
   if (accessError) throw accessError;
 
   if (request.method === "GET") return sendFile(services, key, response);
   requireUnreservedFileId(key.fileId);
-  if (request.method === "PUT") await receiveFile(services, key, request);
+  if (request.method === "PUT") await receiveFile(services, token, key, request);
   else if (request.method === "DELETE") await deleteMediaFile(services, key);
   else throw new MediaRequestError(405, `method=${request.method} is not supported`);
   response.status(204).end();
 }
 
-async function verifyUserId({ auth }: FunctionServices, request: Request): Promise<string> {
+async function verifyIdToken(
+  { auth }: FunctionServices,
+  request: Request,
+): Promise<DecodedIdToken> {
   const idToken = request.get("authorization")?.match(/^Bearer (.+)$/)?.[1] ?? "";
   try {
-    return (await auth.verifyIdToken(idToken)).uid;
+    return await auth.verifyIdToken(idToken);
   } catch {
     throw new MediaRequestError(401, "request has no valid ID token", SIGN_IN_MESSAGE);
   }
@@ -66,13 +71,15 @@ async function verifyUserId({ auth }: FunctionServices, request: Request): Promi
 /** A memory that does not exist is accessible, because files are uploaded before it is created. */
 async function findAccessError(
   { firestore }: FunctionServices,
-  { userId, memoryId }: FileKey,
+  token: DecodedIdToken,
+  memoryId: string,
 ): Promise<MediaRequestError | null> {
-  const [isDeleted, memory] = await Promise.all([
-    isAccountDeleted(firestore, userId),
+  const userId = token.uid;
+  const [isRevoked, memory] = await Promise.all([
+    isTokenRevoked(firestore, token),
     getMemoryReference(firestore, memoryId).get(),
   ]);
-  if (isDeleted) return new MediaRequestError(401, `userId=${userId} is deleted`, SIGN_IN_MESSAGE);
+  if (isRevoked) return new MediaRequestError(401, "ID token is revoked", SIGN_IN_MESSAGE);
   if (memory.exists && (memory.get("userId") !== userId || memory.get("deletedAt") !== null)) {
     return new MediaRequestError(
       404,
@@ -85,12 +92,13 @@ async function findAccessError(
 
 async function receiveFile(
   services: FunctionServices,
+  token: DecodedIdToken,
   key: FileKey,
   request: Request,
 ): Promise<void> {
   await saveMediaFile(services, key, parseUpload(request));
   // A deletion that finished while the bytes were being stored has not seen this file.
-  const accessError = await findAccessError(services, key);
+  const accessError = await findAccessError(services, token, key.memoryId);
   if (accessError) {
     await deleteMediaFile(services, key);
     throw accessError;

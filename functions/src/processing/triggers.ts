@@ -36,8 +36,7 @@ export async function handleCorrectionChange(
   { before, after }: DocumentChange,
 ): Promise<void> {
   if (!after || after.text === before?.text) return;
-  // The tombstone of a withdrawn correction has no memoryId.
-  const key: MemoryKey = { userId: after.userId, memoryId: after.memoryId ?? before?.memoryId };
+  const key: MemoryKey = { userId: after.userId, memoryId: after.memoryId };
   await firestore.runTransaction(async (transaction) => {
     const memory = await readLiveMemory(firestore, transaction, key);
     if (!memory) return;

@@ -28,7 +28,7 @@ export type MediaStoreOptions = {
 };
 
 const HTTP_UNAUTHORIZED = 401;
-// The function never sends these: they come from the infrastructure in front of it, and pass.
+// These come from the infrastructure in front of the function, never from the function itself.
 const TRANSIENT_HTTP_STATUSES = [408, 429, 502, 503, 504];
 const SIGN_IN_MESSAGE = "Sign in again to continue.";
 

@@ -9,10 +9,17 @@ import {
 } from "./documentErrors";
 import { readWordXmlText } from "./readWordXmlText";
 
-const PART_TYPES_IN_READING_ORDER = ["header", "document", "footnotes", "endnotes", "footer"];
+const PART_TYPES_IN_READING_ORDER = [
+  "header",
+  "document",
+  "footnotes",
+  "endnotes",
+  "comments",
+  "footer",
+];
 const PART_NAME_PATTERN = /^word\/([a-z]+)\d*\.xml$/;
 
-/** Returns the text of the headers, body, notes and footers, with their tables and text boxes. */
+/** Returns the text of the headers, body, notes, comments and footers. */
 export async function readDocxText(bytes: Buffer): Promise<string> {
   try {
     // Each section of a document has its own headers and footers, usually with the same text.
