@@ -23,3 +23,7 @@ export class NetworkError extends UserFacingError {
 export function getUserMessage(error: unknown, defaultMessage: string): string {
   return error instanceof UserFacingError ? error.userMessage : defaultMessage;
 }
+
+/** For a write to the device that failed with no more specific cause. */
+export const SAVE_FAILURE_MESSAGE =
+  "That couldn't be saved. Check that this device has free space, then try again.";

@@ -49,3 +49,10 @@ export const askRequestSchema = z.object({
 export type AnswerSource = z.infer<typeof answerSourceSchema>;
 export type Question = z.infer<typeof questionSchema>;
 export type AskRequest = z.infer<typeof askRequestSchema>;
+
+export const NO_SOURCES_MESSAGE = "I couldn't find this in your memories";
+
+/** The answer without its citation markers, for copying, speech and tasks. */
+export function getAnswerText({ answer }: Pick<Question, "answer">): string {
+  return answer === null ? NO_SOURCES_MESSAGE : answer.replace(/ ?\[\d+\]/g, "").trim();
+}

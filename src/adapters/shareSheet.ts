@@ -2,7 +2,11 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
+import { TXT_MIME } from "../../domain/media";
 import type { ShareSheet } from "../types/services";
+
+// An Android intent is limited to well under 1 MB, so a longer text is shared as a file.
+const MAX_MESSAGE_LENGTH = 50_000;
 
 export function createShareSheet(): ShareSheet {
   const outgoingDirectory = new Directory(Paths.cache, "outgoing-share");
@@ -13,17 +17,27 @@ export function createShareSheet(): ShareSheet {
   }
   removePreviousCopy();
 
+  function createOutgoingFile(name: string): File {
+    removePreviousCopy();
+    outgoingDirectory.create();
+    return new File(outgoingDirectory, name);
+  }
+
   return {
     async shareFile({ uri, name, mime }) {
       // The sheet shows the file's own name, and stored files are named by id.
-      removePreviousCopy();
-      outgoingDirectory.create();
-      const namedCopy = new File(outgoingDirectory, name);
+      const namedCopy = createOutgoingFile(name);
       await new File(uri).copy(namedCopy);
       await shareAsync(namedCopy.uri, { mimeType: mime });
     },
     async shareText(text) {
-      await Share.share({ message: text });
+      if (text.length <= MAX_MESSAGE_LENGTH) {
+        await Share.share({ message: text });
+        return;
+      }
+      const textFile = createOutgoingFile("Text.txt");
+      textFile.write(text);
+      await shareAsync(textFile.uri, { mimeType: TXT_MIME });
     },
   };
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { LIFE_AREAS, type Area, type LifeArea } from "../../../domain/area";
 import { AREA_APPEARANCE } from "../../theme/appearance";
 import { spacing } from "../../theme/tokens";
+import { ChipGroup } from "./ChipGroup";
 import { ChoiceChip } from "./ChoiceChip";
-import { ThemedText } from "./ThemedText";
 
 type AreaFilterProps = { value: LifeArea | null; onChange: (area: LifeArea | null) => void };
 type AreaPickerProps = { value: Area; onChange: (area: Area) => void };
@@ -29,15 +29,12 @@ export function AreaFilter({ value, onChange }: AreaFilterProps): ReactNode {
 /** A form field; pressing the selected chip clears it. */
 export function AreaPicker({ value, onChange }: AreaPickerProps): ReactNode {
   return (
-    <View style={styles.picker}>
-      <ThemedText variant="secondaryStrong">Life area</ThemedText>
-      <View style={styles.pickerChips}>
-        <LifeAreaChips
-          value={value === "none" ? null : value}
-          onChange={(area) => onChange(area ?? "none")}
-        />
-      </View>
-    </View>
+    <ChipGroup label="Life area">
+      <LifeAreaChips
+        value={value === "none" ? null : value}
+        onChange={(area) => onChange(area ?? "none")}
+      />
+    </ChipGroup>
   );
 }
 
@@ -56,6 +53,4 @@ function LifeAreaChips({ value, onChange }: AreaFilterProps): ReactNode {
 const styles = StyleSheet.create({
   filter: { flexGrow: 0, flexShrink: 0 },
   filterContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  picker: { gap: spacing.sm },
-  pickerChips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

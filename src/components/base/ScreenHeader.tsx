@@ -9,14 +9,28 @@ type ScreenHeaderProps = {
   title?: string;
   /** Shows a back button and the smaller title of a pushed screen. */
   onBack?: () => void;
+  /** In a tablet's detail pane the back button is a close button. */
+  isSidePane?: boolean;
   /** Controls at the end of the row. */
   children?: ReactNode;
 };
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  onBack,
+  isSidePane,
+  children,
+}: ScreenHeaderProps): ReactNode {
   return (
     <View style={[styles.header, onBack && styles.headerWithBack]}>
-      {onBack && <IconButton icon="chevron-back" label="Back" iconSize={24} onPress={onBack} />}
+      {onBack && (
+        <IconButton
+          icon={isSidePane ? "close" : "chevron-back"}
+          label={isSidePane ? "Close" : "Back"}
+          iconSize={24}
+          onPress={onBack}
+        />
+      )}
       <View style={styles.title}>
         {title ? (
           <ThemedText role="heading" variant={onBack ? "subtitle" : "title"}>
