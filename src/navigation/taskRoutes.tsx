@@ -1,7 +1,11 @@
 import type { ReactNode } from "react";
 
-export type TaskParamList = Record<never, never>;
+import type { TaskTarget } from "../screens/tasks/TaskEditorPane";
+import { TaskEditorScreen } from "../screens/tasks/TaskEditorScreen";
+import { RootStack } from "./RootStack";
+
+export type TaskParamList = { TaskEditor: TaskTarget };
 
 export function renderTaskRoutes(): ReactNode {
-  return null;
+  return <RootStack.Screen name="TaskEditor" component={TaskEditorScreen} />;
 }

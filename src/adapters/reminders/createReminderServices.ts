@@ -1,5 +1,7 @@
 import type { ReminderServices } from "../../types/reminderServices";
+import { DateTimeField } from "./DateTimeField";
+import { createExpoPushGateway } from "./expoPushGateway";
 
 export function createReminderServices(): ReminderServices {
-  return {};
+  return { pushGateway: createExpoPushGateway(), DateTimeField };
 }

@@ -1,5 +1,0 @@
-import type { ReminderServices } from "../../src/types/reminderServices";
-
-export function createFakeReminderServices(): ReminderServices {
-  return {};
-}
