@@ -1,10 +1,12 @@
 import { NetworkError } from "../../domain/errors";
+import { SelectableText } from "../../src/adapters/reader/SelectableText";
 import type { AppServices } from "../../src/types/services";
 import { createFakeAccountServices } from "./createFakeAccountServices";
 import { createFakeCaptureServices } from "./createFakeCaptureServices";
 import { createFakeLibraryServices } from "./createFakeLibraryServices";
 import { createFakeRecordingServices } from "./createFakeRecordingServices";
 import { createFakeReminderServices } from "./createFakeReminderServices";
+import { openFakeAudioPlayback } from "./fakeAudioPlayback";
 
 export type FakeServices = AppServices &
   ReturnType<typeof createFakeLibraryServices> &
@@ -22,6 +24,8 @@ export function createFakeServices(): FakeServices {
     },
     shareSheet: { shareFile: async () => undefined, shareText: async () => undefined },
     openAppSettings: async () => undefined,
+    openAudioPlayback: openFakeAudioPlayback,
+    SelectableText,
     ...createFakeLibraryServices(),
     ...createFakeAccountServices(),
     ...createFakeCaptureServices(),

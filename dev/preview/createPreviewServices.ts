@@ -7,6 +7,7 @@ import * as indexedDb from "idb-keyval";
 
 import { createFirestoreDatabase } from "../../src/adapters/firebase/firestoreDatabase";
 import { createFunctionsClient } from "../../src/adapters/firebase/functionsClient";
+import { openAudioPlayback } from "../../src/adapters/reader/openAudioPlayback";
 import { createEmitter } from "../../src/services/createEmitter";
 import { showToast } from "../../src/stores/feedbackStore";
 import type { NetworkMonitor } from "../../src/types/backend";
@@ -17,6 +18,7 @@ import { createBlobFileStore } from "../fakes/blobFileStore";
 import { createFetchMediaStore } from "../fakes/fetchMediaStore";
 import { createPreviewAccountServices } from "./account/createPreviewAccountServices";
 import { createPreviewCaptureServices } from "./capture/createPreviewCaptureServices";
+import { PreviewSelectableText } from "./PreviewSelectableText";
 import { createPreviewSqlDatabaseProvider } from "./previewSqlDatabaseProvider";
 import { createPreviewRecordingServices } from "./recording/createPreviewRecordingServices";
 import { createPreviewReminderServices } from "./reminders/createPreviewReminderServices";
@@ -52,6 +54,8 @@ export function createPreviewServices(): AppServices {
       shareText: async (text) => downloadFile(URL.createObjectURL(new Blob([text])), "text.txt"),
     },
     openAppSettings: async () => showToast("In the preview, use the browser's site settings."),
+    openAudioPlayback,
+    SelectableText: PreviewSelectableText,
     ...createPreviewAccountServices(firebase),
     ...createPreviewCaptureServices(),
     ...createPreviewRecordingServices(),

@@ -11,6 +11,8 @@ import { createFirestoreDatabase } from "./firebase/firestoreDatabase";
 import { createFunctionsClient } from "./firebase/functionsClient";
 import { createNativeMediaStore } from "./media/nativeMediaStore";
 import { createNetworkMonitor } from "./networkMonitor";
+import { openAudioPlayback } from "./reader/openAudioPlayback";
+import { SelectableText } from "./reader/SelectableText";
 import { createRecordingServices } from "./recording/createRecordingServices";
 import { createReminderServices } from "./reminders/createReminderServices";
 import { createShareSheet } from "./shareSheet";
@@ -43,6 +45,8 @@ export function createDeviceServices({
     functionsClient: createFunctionsClient(firebase.functions),
     shareSheet: createShareSheet(),
     openAppSettings: openSettings,
+    openAudioPlayback,
+    SelectableText,
     ...createAccountServices(firebase),
     ...createCaptureServices(),
     ...createRecordingServices(),

@@ -5,6 +5,7 @@ import { CorrectionEditorScreen } from "../screens/memory/CorrectionEditorScreen
 import { MemoryDetailScreen } from "../screens/memory/MemoryDetailScreen";
 import { MemoryEditorScreen } from "../screens/memory/MemoryEditorScreen";
 import { NoteEditorScreen } from "../screens/memory/NoteEditorScreen";
+import { PageViewerScreen } from "../screens/memory/PageViewerScreen";
 import { RecorderScreen } from "../screens/recording/RecorderScreen";
 import { SearchScreen } from "../screens/search/SearchScreen";
 import { renderAccountRoutes } from "./accountRoutes";
@@ -23,6 +24,11 @@ export function RootStackNavigator(): ReactNode {
       <RootStack.Screen name="Main" component={MainNavigator} />
       <RootStack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />
       <RootStack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
+      <RootStack.Screen
+        name="PageViewer"
+        component={PageViewerScreen}
+        options={{ animation: "fade", gestureEnabled: false }}
+      />
       <RootStack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
       <RootStack.Screen name="CorrectionEditor" component={CorrectionEditorScreen} />
       <RootStack.Screen name="NoteEditor" component={NoteEditorScreen} />

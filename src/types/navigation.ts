@@ -24,6 +24,7 @@ export type RootStackParamList = AccountParamList &
     Main: NavigatorScreenParams<TabParamList> | undefined;
     Search: { query: string } | undefined;
     MemoryDetail: MemoryTarget;
+    PageViewer: MemoryTarget & { pageIndex: number };
     MemoryEditor: { memoryId: string };
     CorrectionEditor: { memoryId: string; sectionIndex: number };
     /** Edits the note `memoryId`, or starts a note that ends with `sharedText`. */

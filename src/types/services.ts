@@ -2,6 +2,7 @@ import type { AccountServices } from "./accountServices";
 import type { FunctionsClient } from "./backend";
 import type { CaptureServices } from "./captureServices";
 import type { LibraryServices } from "./libraryServices";
+import type { ReaderServices } from "./readerServices";
 import type { RecordingServices } from "./recordingServices";
 import type { ReminderServices } from "./reminderServices";
 
@@ -21,5 +22,6 @@ export type AppServices = LibraryServices &
   SystemServices &
   AccountServices &
   CaptureServices &
+  ReaderServices &
   RecordingServices &
   ReminderServices & { functionsClient: FunctionsClient };

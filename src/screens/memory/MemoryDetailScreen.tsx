@@ -1,5 +1,20 @@
 import type { ReactNode } from "react";
 
-export function MemoryDetailScreen(): ReactNode {
-  return null;
+import { ScreenLayout } from "../../components/base/ScreenLayout";
+import type { RootScreenProps } from "../../types/navigation";
+import { MemoryDetailPane } from "./MemoryDetailPane";
+
+export function MemoryDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<"MemoryDetail">): ReactNode {
+  return (
+    <ScreenLayout>
+      <MemoryDetailPane
+        key={route.params.memoryId}
+        target={route.params}
+        onClose={() => navigation.goBack()}
+      />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from "react";
+import { Platform, StyleSheet, Text, TextInput } from "react-native";
+
+import { useThemeColors } from "../../theme/colors";
+import { typography } from "../../theme/tokens";
+import type { SelectableTextProps } from "../../types/readerServices";
+
+/**
+ * `Text` has no selection event, so this is a TextInput. Android allows selection only in an editable
+ * one, so there the keyboard is suppressed and a Cut or Paste is undone by remounting.
+ */
+export function SelectableText({ children, onSelect }: SelectableTextProps): ReactNode {
+  const colors = useThemeColors();
+  const [editCount, setEditCount] = useState(0);
+  return (
+    <TextInput
+      key={editCount}
+      testID="selectable-text"
+      multiline
+      caretHidden
+      editable={Platform.OS === "android"}
+      showSoftInputOnFocus={false}
+      scrollEnabled={false}
+      autoCorrect={false}
+      importantForAutofill="no"
+      onChangeText={() => setEditCount(editCount + 1)}
+      onSelectionChange={(event) => onSelect(event.nativeEvent.selection)}
+      style={[styles.text, { color: colors.text }]}
+    >
+      <Text>{children}</Text>
+    </TextInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { ...typography.body, padding: 0, paddingTop: 0, textAlignVertical: "top" },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { getUserMessage } from "../../../domain/errors";
+import { EmptyState } from "../../components/base/EmptyState";
+import { LoadingState } from "../../components/base/LoadingState";
+import { MarkedImage } from "../../components/memory/MarkedImage";
+import { usePageImageUri } from "../../hooks/memory/useMediaUris";
+import { findLineMarks } from "../../services/memory/highlightRanges";
+import type { Highlight } from "../../types/highlight";
+import type { MemoryContent } from "../../types/memoryIndex";
+
+type PageImageProps = {
+  content: MemoryContent;
+  highlights: Highlight[];
+  pageIndex: number;
+  isZoomable?: boolean;
+};
+
+export function PageImage({
+  content,
+  highlights,
+  pageIndex,
+  isZoomable = false,
+}: PageImageProps): ReactNode {
+  const { data: uri, error } = usePageImageUri(content.memory, pageIndex);
+  if (error) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not on this device yet"
+        message={getUserMessage(error, "The page couldn't be downloaded.")}
+      />
+    );
+  }
+  if (!uri) return <LoadingState message="Opening the page" />;
+  const marks = findLineMarks(content.memoryText, highlights, pageIndex);
+  return (
+    <MarkedImage uri={uri} label={`Page ${pageIndex + 1}`} marks={marks} isZoomable={isZoomable} />
+  );
+}
