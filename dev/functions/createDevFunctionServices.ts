@@ -11,7 +11,11 @@ import { connectObjectStore } from "../backend/objectStoreServer";
 
 /** The Admin SDK finds the emulators through variables that the Firebase CLI sets. */
 export function createDevFunctionServices(): FunctionServices {
-  const app = initializeApp({ projectId: PROJECT_ID });
+  const app = initializeApp({
+    projectId: PROJECT_ID,
+    // Without serviceAccountId, enqueueing a task asks the cloud metadata server for it.
+    serviceAccountId: `functions@${PROJECT_ID}.iam.gserviceaccount.com`,
+  });
   const smtpUrl = `smtp://${LOOPBACK_HOST}:${BACKEND_PORTS.smtp}?ignoreTLS=true`;
   return {
     firestore: getFirestore(app),
