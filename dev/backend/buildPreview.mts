@@ -7,8 +7,10 @@ process.exit(
   await runCommand("expo", [
     "export",
     "dev",
-    "--platform=web",
+    "--platform",
+    "web",
     "--no-minify",
-    "--output-dir=build",
+    "--output-dir",
+    "build",
   ]),
 );
