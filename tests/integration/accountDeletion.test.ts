@@ -22,7 +22,7 @@ async function storeUserData({ user, credentials }: SignedInClient) {
   const batch = firestore.batch();
   for (const name of Object.values(COLLECTIONS)) {
     if (name === COLLECTIONS.deletedAccounts) continue;
-    batch.set(firestore.collection(name).doc(), { userId: user.uid, text: "content" });
+    batch.set(firestore.collection(name).doc(), { userId: user.uid });
   }
   await batch.commit();
   await objectStore.putObject(`${user.uid}/memory/file`, {

@@ -17,11 +17,11 @@ export function createFirestoreProfileGateway(firestore: Firestore): ProfileGate
         const profile: UserProfile = {
           id: user.id,
           userId: user.id,
-          email: user.email,
           createdAt: Date.now(),
           pushToken: null,
           reminderEmailsEnabled: false,
           ...storedProfile,
+          email: user.email,
           timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
           ...changes,
         };

@@ -56,8 +56,8 @@ export function ReminderEmailsSwitch(): ReactNode {
 }
 
 function getDescription(isEmailVerified: boolean, isOnline: boolean): string {
-  if (!isEmailVerified) return "Confirm your address first, to get reminders by e-mail too.";
+  if (!isEmailVerified) return "For when no device can show a reminder. Confirm your address first.";
   return isOnline
-    ? "Sends each reminder to your e-mail address too."
+    ? "E-mails you a reminder when none of your devices can show it."
     : "You need a connection to see or change this.";
 }

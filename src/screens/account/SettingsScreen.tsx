@@ -10,6 +10,7 @@ import { ThemedText } from "../../components/base/ThemedText";
 import { useServices } from "../../hooks/useServices";
 import { MAX_CONTENT_WIDTH } from "../../theme/tokens";
 import type { TabScreenProps } from "../../types/navigation";
+import { NotificationPermissionRow } from "../tasks/NotificationPermissionRow";
 import { AccountCard } from "./AccountCard";
 import { AppLockSwitch } from "./AppLockSwitch";
 import { ReminderEmailsSwitch } from "./ReminderEmailsSwitch";
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
       <FormScrollView>
         <AccountCard />
         <TopicCard icon="notifications-outline" title="Reminders">
+          <NotificationPermissionRow />
           <ReminderEmailsSwitch />
         </TopicCard>
         <TopicCard icon="lock-closed-outline" title="Security">

@@ -6,11 +6,15 @@ import { UserFacingError } from "../../../domain/errors";
 import type { AuthUser } from "../../types/accountServices";
 import type { Unsubscribe } from "../../types/backend";
 import type { Library } from "../../types/library";
+import type { LibraryServices } from "../../types/libraryServices";
 import type { AppServices } from "../../types/services";
 import { openLibrary } from "../library/openLibrary";
 import { clearUserStorage } from "../userStorage";
 import { readAppLockSetting } from "./appLockSetting";
 import { applyCurrentUser, readDeviceAccounts, updateDeviceAccounts } from "./deviceAccounts";
+
+type SessionServices = LibraryServices &
+  Pick<AppServices, "authGateway" | "functionsClient" | "pushGateway">;
 
 export type OpenSession = { userId: string; library: Library; isInitiallyLocked: boolean };
 
@@ -30,7 +34,7 @@ export type SessionManager = {
 
 /** Opens the signed-in user's library without waiting for the network, and closes or clears it. */
 export function createSessionManager(
-  services: AppServices,
+  services: SessionServices,
   setState: (state: AuthState) => void,
 ): SessionManager {
   const { authGateway, errorReporter, functionsClient, keyValueStore, networkMonitor } = services;
@@ -58,9 +62,15 @@ export function createSessionManager(
     setState({ status: "signedOut", expiredEmail: expiredUser?.email ?? null, wasAccountDeleted });
   }
 
+  async function clearUserData(userId: string): Promise<void> {
+    await clearUserStorage(services, userId);
+    // While another user's session is open, the scheduled reminders are theirs.
+    if (!session) await services.pushGateway.cancelAll();
+  }
+
   async function finishSignOut(userId: string): Promise<void> {
     await closeSession("signingOut");
-    await clearUserStorage(services, userId);
+    await clearUserData(userId);
     // authGateway.signOut waits for the restoring of the user, which can hang on the network.
     showSignedOut();
     await authGateway.signOut();
@@ -93,7 +103,7 @@ export function createSessionManager(
   }
 
   async function clearDeletedUser(userId: string): Promise<void> {
-    await clearUserStorage(services, userId);
+    await clearUserData(userId);
     await updateDeviceAccounts(keyValueStore, ({ expiredUsers }) => ({
       expiredUsers: expiredUsers.filter(({ id }) => id !== userId),
     }));

@@ -25,10 +25,14 @@ export function formatMemoryMarkdown(
   const blocks = [
     ["---", ...metadataLines, "---"].join("\n"),
     `# ${title.replace(/\s+/g, " ")}`,
-    mediaPaths.map((path, index) => `- [Original ${index + 1}](${path})`).join("\n"),
+    mediaPaths.map(formatMediaLink).join("\n"),
     ...formatSections(memoryText),
   ];
   return `${blocks.filter(Boolean).join("\n\n")}\n`;
+}
+
+function formatMediaLink(path: string, index: number): string {
+  return `- [Original ${index + 1}](<${path.replace(/[%#&]/g, encodeURIComponent)}>)`;
 }
 
 /** Puts a heading before each new page or time. */
