@@ -4,7 +4,7 @@ import type { Memory } from "../../../domain/memory";
 import { summarizeMemory, type MemorySummary } from "../../../domain/memorySummary";
 import type { TextLocation } from "../../../domain/memoryText";
 import type { MemoryContent } from "../../types/memoryIndex";
-import { TITLE_FRAGMENT_INDEX } from "./indexSchema";
+import { TITLE_FRAGMENT_INDEX } from "./rowIds";
 import { listTerms } from "./indexTerms";
 import { splitIntoFragments, type Fragment } from "./splitIntoFragments";
 import { BOUNDARIES } from "./tokenBoundary";

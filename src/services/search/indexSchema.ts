@@ -1,17 +1,7 @@
+import { ID_BASE } from "./rowIds";
+
 /** Increment after any change to the tables, the tokeniser or MemorySummary: the index rebuilds. */
 export const SCHEMA_VERSION = 1;
-
-/**
- * Row ids are numbers in this base, so that FTS5's list of row ids for a term is all that ranking
- * needs, and a memory's rows are one range.
- *
- *   fragment id = (memoryKey, fragmentIndex)
- *   posting     = (memoryKey, index of the fragment with the first match, matchCount)
- */
-export const ID_BASE = 2 ** 16;
-export const MAX_MATCH_COUNT = ID_BASE - 1;
-/** The fragment that stands for the title and file name. It sorts after the text's fragments. */
-export const TITLE_FRAGMENT_INDEX = ID_BASE - 1;
 
 // Text is normalised before it reaches FTS5, whose tokeniser only has to split at spaces.
 const TOKENIZER = `"ascii tokenchars '.:-+#=*'"`;

@@ -1,66 +1,79 @@
-import { minBy, sumBy } from "es-toolkit";
+import { groupBy, minBy } from "es-toolkit";
+import { max } from "es-toolkit/compat";
 
-import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./indexSchema";
 import type { ClausePostings } from "./readPostings";
+import { buildFragmentId, decodePosting, TITLE_FRAGMENT_INDEX } from "./rowIds";
 
-export type RankedMemory = { memoryKey: number; matchCount: number; clauseHits: ClauseHit[] };
+export type RankedMemory = { matchCount: number; snippetFragmentId: number };
 
-/** The matches of one clause in one memory. */
-type ClauseHit = { matchCount: number; firstFragmentIndex: number };
+type Ranking = { totalCount: number; page: RankedMemory[] };
 
-/** Returns the memories of `memoryKeys` that match every clause, in the order of `memoryKeys`. */
-export function intersectPostings(clauses: ClausePostings[], memoryKeys: number[]): RankedMemory[] {
-  const hitMaps = clauses.map(collectClauseHits).sort((first, second) => first.size - second.size);
-  const matchedKeys = hitMaps.reduce(
-    (keys, hits) => keys.filter((memoryKey) => hits.has(memoryKey)),
-    memoryKeys,
-  );
-  return matchedKeys.map((memoryKey) => {
-    const clauseHits = hitMaps
-      .map((hits) => hits.get(memoryKey))
-      .filter((hit) => hit !== undefined);
-    return { memoryKey, matchCount: sumBy(clauseHits, (hit) => hit.matchCount), clauseHits };
-  });
+/** One clause's matches, indexed by memory key. A common word matches every memory. */
+type MatchTable = { matchCounts: Uint32Array; firstFragmentIndexes: Uint16Array };
+
+/** Ranks by match count. `memoryKeys` is newest first, and equal counts keep that order. */
+export function rankMemories(
+  clauses: ClausePostings[],
+  memoryKeys: number[],
+  { offset, limit }: { offset: number; limit: number },
+): Ranking {
+  const tables = clauses.map(buildMatchTable);
+  const matchingKeys = filterKeys(tables, memoryKeys);
+  const keysByCount = groupBy(matchingKeys, (memoryKey) => countMatches(tables, memoryKey));
+  const rankedKeys: number[] = [];
+  // An object lists its integer keys in ascending order.
+  for (const keys of Object.values(keysByCount).reverse()) {
+    rankedKeys.push(...keys.slice(0, offset + limit - rankedKeys.length));
+  }
+  const page = rankedKeys.slice(offset).map((memoryKey) => ({
+    matchCount: countMatches(tables, memoryKey),
+    snippetFragmentId: buildFragmentId(memoryKey, selectSnippetFragmentIndex(tables, memoryKey)),
+  }));
+  return { totalCount: matchingKeys.length, page };
 }
 
-/** Ranks by match count. `memoryKeys` is newest first and the sort is stable, so recency is next. */
-export function rankMemories(clauses: ClausePostings[], memoryKeys: number[]): RankedMemory[] {
-  return intersectPostings(clauses, memoryKeys).sort(
-    (first, second) => second.matchCount - first.matchCount,
+/** Returns those of `memoryKeys` that match every clause. */
+export function filterMatchingKeys(clauses: ClausePostings[], memoryKeys: number[]): number[] {
+  return filterKeys(clauses.map(buildMatchTable), memoryKeys);
+}
+
+function filterKeys(tables: MatchTable[], memoryKeys: number[]): number[] {
+  return tables.reduce(
+    (keys, { matchCounts }) => keys.filter((memoryKey) => matchCounts[memoryKey]),
+    memoryKeys,
   );
+}
+
+function countMatches(tables: MatchTable[], memoryKey: number): number {
+  let matchCount = 0;
+  for (const { matchCounts } of tables) matchCount += matchCounts[memoryKey] ?? 0;
+  return matchCount;
 }
 
 /** The snippet shows the first match of the clause that is rarest in the memory's text. */
-export function selectSnippetFragmentId({ memoryKey, clauseHits }: RankedMemory): number {
-  const textHits = clauseHits.filter((hit) => hit.firstFragmentIndex !== TITLE_FRAGMENT_INDEX);
-  const rarestHit = minBy(textHits, (hit) => hit.matchCount);
-  return memoryKey * ID_BASE + (rarestHit?.firstFragmentIndex ?? TITLE_FRAGMENT_INDEX);
+function selectSnippetFragmentIndex(tables: MatchTable[], memoryKey: number): number {
+  const rarestTable = minBy(
+    tables.filter((table) => table.firstFragmentIndexes[memoryKey] !== TITLE_FRAGMENT_INDEX),
+    (table) => countMatches([table], memoryKey),
+  );
+  return rarestTable?.firstFragmentIndexes[memoryKey] ?? TITLE_FRAGMENT_INDEX;
 }
 
-/** A clause's patterns can match the same text, so a memory keeps the one that matches most. */
-function collectClauseHits({ postingLists }: ClausePostings): Map<number, ClauseHit> {
-  return postingLists.map(decodePostings).reduce((bestHits, hits) => {
-    hits.forEach((hit, memoryKey) => {
-      if (hit.matchCount > (bestHits.get(memoryKey)?.matchCount ?? 0)) bestHits.set(memoryKey, hit);
-    });
-    return bestHits;
-  });
-}
-
-function decodePostings(postings: number[]): Map<number, ClauseHit> {
-  const hits = new Map<number, ClauseHit>();
-  for (const posting of postings) {
-    const fragmentId = Math.floor(posting / ID_BASE);
-    const memoryKey = Math.floor(fragmentId / ID_BASE);
-    const matchCount = posting - fragmentId * ID_BASE;
-    const firstFragmentIndex = fragmentId - memoryKey * ID_BASE;
-    const hit = hits.get(memoryKey);
-    if (hit) {
-      hit.matchCount += matchCount;
-      hit.firstFragmentIndex = Math.min(hit.firstFragmentIndex, firstFragmentIndex);
-    } else {
-      hits.set(memoryKey, { matchCount, firstFragmentIndex });
+/** A clause's patterns can match the same text, so a memory keeps the highest of their counts. */
+function buildMatchTable({ postingLists }: ClausePostings): MatchTable {
+  const maxPosting = Math.max(...postingLists.map((postings) => max(postings) ?? 0));
+  const keyCount = decodePosting(maxPosting).memoryKey + 1;
+  const matchCounts = new Uint32Array(keyCount);
+  const firstFragmentIndexes = new Uint16Array(keyCount).fill(TITLE_FRAGMENT_INDEX);
+  for (const postings of postingLists) {
+    const patternCounts = new Uint32Array(keyCount);
+    for (const posting of postings) {
+      const { memoryKey, fragmentIndex, matchCount } = decodePosting(posting);
+      const patternCount = (patternCounts[memoryKey] ?? 0) + matchCount;
+      patternCounts[memoryKey] = patternCount;
+      matchCounts[memoryKey] = Math.max(matchCounts[memoryKey] ?? 0, patternCount);
+      firstFragmentIndexes[memoryKey] = Math.min(firstFragmentIndexes[memoryKey] ?? 0, fragmentIndex);
     }
   }
-  return hits;
+  return { matchCounts, firstFragmentIndexes };
 }

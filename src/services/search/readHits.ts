@@ -1,16 +1,17 @@
+import { invariant, zipWith } from "es-toolkit";
+
 import type { MemorySummary } from "../../../domain/memorySummary";
 import type { TextLocation } from "../../../domain/memoryText";
 import type { SearchHit } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
 import { buildSnippet, SNIPPET_LENGTH } from "./buildSnippet";
 import { findClauseMatches, mergeRanges } from "./findMatchRanges";
-import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./indexSchema";
+import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./rowIds";
 import type { Clause } from "./parseQuery";
-import { selectSnippetFragmentId, type RankedMemory } from "./rankMemories";
+import type { RankedMemory } from "./rankMemories";
 
 type HitRow = TextLocation & {
   summary: MemorySummary;
-  matchCount: number;
   fragmentIndex: number;
   fragmentText: string;
   followingText: string;
@@ -20,20 +21,23 @@ type HitRow = TextLocation & {
 const HITS_SQL = `
   SELECT json_group_array(json_object(
     'summary', json(summary),
-    'matchCount', hit.value ->> 'matchCount',
     'pageIndex', page_index,
     'startSec', start_sec,
     'fragmentIndex', fragment.id % ${ID_BASE},
     'fragmentText', text,
     'followingText', (
-      SELECT substr(ifnull(group_concat(text, ''), ''), 1, ${SNIPPET_LENGTH + 1}) FROM fragments
-      WHERE id > fragment.id
-        AND id < min(fragment.id + 3, memory_key * ${ID_BASE} + ${TITLE_FRAGMENT_INDEX})
+      SELECT substr(ifnull(group_concat(text, ''), ''), 1, ?2) FROM (
+        SELECT text FROM fragments
+        WHERE id > fragment.id AND id < memory_key * ${ID_BASE} + ${TITLE_FRAGMENT_INDEX} LIMIT ?3
+      )
     )
   )) AS hitRows
-  FROM json_each(?) AS hit
-  CROSS JOIN fragments AS fragment ON fragment.id = hit.value ->> 'fragmentId'
+  FROM json_each(?1) AS fragment_ids
+  CROSS JOIN fragments AS fragment ON fragment.id = fragment_ids.value
   CROSS JOIN memories ON memory_key = fragment.id / ${ID_BASE}`;
+
+/** The length of a short sentence; a transcript has one fragment for each sentence. */
+const SHORT_FRAGMENT_LENGTH = 50;
 
 /** Reads one page of results in one call. The cost does not depend on the memories' lengths. */
 export async function readHits(
@@ -41,20 +45,23 @@ export async function readHits(
   memories: RankedMemory[],
   clauses: Clause[],
 ): Promise<SearchHit[]> {
-  if (memories.length === 0) return [];
-  const requests = memories.map((memory) => ({
-    fragmentId: selectSnippetFragmentId(memory),
-    matchCount: memory.matchCount,
-  }));
+  // A phrase that starts at the end of a fragment continues in the following ones.
+  const followingLength = SNIPPET_LENGTH + Math.max(...clauses.map(({ key }) => key.length));
   const [result] = await database.executeQuery<{ hitRows: string }>(HITS_SQL, [
-    JSON.stringify(requests),
+    JSON.stringify(memories.map((memory) => memory.snippetFragmentId)),
+    followingLength,
+    Math.floor(followingLength / SHORT_FRAGMENT_LENGTH),
   ]);
   const rows: HitRow[] = result ? JSON.parse(result.hitRows) : [];
-  return rows.map((row) => buildHit(row, clauses));
+  invariant(
+    rows.length === memories.length,
+    `The index is corrupt: expected ${memories.length} fragments, found ${rows.length}`,
+  );
+  return zipWith(rows, memories, (row, { matchCount }) => buildHit(row, matchCount, clauses));
 }
 
-function buildHit(row: HitRow, clauses: Clause[]): SearchHit {
-  const { summary, matchCount, pageIndex, startSec, fragmentText, followingText } = row;
+function buildHit(row: HitRow, matchCount: number, clauses: Clause[]): SearchHit {
+  const { summary, pageIndex, startSec, fragmentText, followingText } = row;
   const hasPrecedingText = row.fragmentIndex > 0 && row.fragmentIndex !== TITLE_FRAGMENT_INDEX;
   const snippet = buildSnippet({ fragmentText, followingText, hasPrecedingText }, clauses);
   return {

@@ -1,5 +1,5 @@
 import type { SqlDatabase } from "../../types/storage";
-import { ID_BASE, MAX_MATCH_COUNT } from "./indexSchema";
+import { ID_BASE, MAX_MATCH_COUNT } from "./rowIds";
 import { listTermRanges } from "./indexTerms";
 import type { Clause, Pattern } from "./parseQuery";
 

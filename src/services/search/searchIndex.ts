@@ -1,36 +1,42 @@
 import { UserFacingError } from "../../../domain/errors";
 import type { SearchResults } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
-import { correctQuery } from "./correctQuery";
+import { correctSpelling } from "./correctSpelling";
+import { joinSplitWord } from "./joinSplitWord";
 import { parseQuery } from "./parseQuery";
 import { rankMemories } from "./rankMemories";
 import { readHits } from "./readHits";
-import { readPostings } from "./readPostings";
+import { hasPostings, readPostings } from "./readPostings";
 
 type SearchRequest = { text: string; offset: number; limit: number };
 
 export const SEARCH_PAGE_SIZE = 20;
 const MAX_SEARCH_QUERY_LENGTH = 500;
+const NO_RESULTS: SearchResults = { hits: [], totalCount: 0, correctedQuery: null };
 
 /** `memoryKeys` lists the memories to search, newest first. */
 export async function searchIndex(
   database: SqlDatabase,
-  { text, offset, limit }: SearchRequest,
+  request: SearchRequest,
   memoryKeys: number[],
 ): Promise<SearchResults> {
-  assertQueryLength(text);
-  const typedPostings = await readPostings(database, parseQuery(text));
-  if (typedPostings.length === 0) return { hits: [], totalCount: 0, correctedQuery: null };
+  assertQueryLength(request.text);
+  let postings = await readPostings(database, parseQuery(request.text));
+  if (postings.length === 0) return NO_RESULTS;
 
-  const correctedQuery = await correctQuery(database, text, typedPostings, memoryKeys);
-  const postings =
-    correctedQuery === null
-      ? typedPostings
-      : await readPostings(database, parseQuery(correctedQuery));
-  const memories = rankMemories(postings, memoryKeys);
+  let correctedQuery: string | null = null;
+  if (!postings.every(hasPostings)) {
+    correctedQuery =
+      (await correctSpelling(database, request.text, postings, memoryKeys)) ??
+      (await joinSplitWord(database, request.text, postings));
+    if (correctedQuery === null) return NO_RESULTS;
+    postings = await readPostings(database, parseQuery(correctedQuery));
+  }
+
+  const { totalCount, page } = rankMemories(postings, memoryKeys, request);
+  if (totalCount === 0) return NO_RESULTS;
   const clauses = postings.map(({ clause }) => clause);
-  const hits = await readHits(database, memories.slice(offset, offset + limit), clauses);
-  return { hits, totalCount: memories.length, correctedQuery };
+  return { hits: await readHits(database, page, clauses), totalCount, correctedQuery };
 }
 
 function assertQueryLength({ length }: string): void {

@@ -2,7 +2,7 @@ import type { Memory } from "../../../domain/memory";
 import { summarizeMemory } from "../../../domain/memorySummary";
 import type { SqlDatabase, SqlValue } from "../../types/storage";
 import type { IndexEntry } from "./buildIndexEntries";
-import { ID_BASE, MAX_MATCH_COUNT } from "./indexSchema";
+import { buildFragmentId, encodePosting } from "./rowIds";
 import { insertWords } from "./spellingDictionary";
 
 type TableWriter = {
@@ -93,15 +93,14 @@ function buildFragmentRows({ fragments }: IndexEntry, memoryKey: number): SqlVal
     nextOffset += normalizedText.replace(SURROGATE_PAIR_PATTERN, " ").length;
     // SQLite's text functions stop at a NUL character.
     const storedText = text.replaceAll("\0", " ");
-    return [memoryKey * ID_BASE + fragmentIndex, offset, pageIndex, startSec, storedText];
+    return [buildFragmentId(memoryKey, fragmentIndex), offset, pageIndex, startSec, storedText];
   });
 }
 
 function buildTermRows({ terms }: IndexEntry, memoryKey: number): SqlValue[][] {
   const termLists = new Map<number, string>();
   terms.forEach(({ firstFragmentIndex, matchCount }, term) => {
-    const fragmentId = memoryKey * ID_BASE + firstFragmentIndex;
-    const posting = fragmentId * ID_BASE + Math.min(matchCount, MAX_MATCH_COUNT);
+    const posting = encodePosting({ memoryKey, fragmentIndex: firstFragmentIndex, matchCount });
     termLists.set(posting, `${termLists.get(posting) ?? ""} ${term}`);
   });
   // FTS5 writes a new segment whenever a row id is lower than the previous one.
