@@ -15,7 +15,12 @@ type NoSearchResultsProps = {
 
 const MAX_QUOTED_QUERY_LENGTH = 60;
 
-export function NoSearchResults({ query, area, onClearArea, onAsk }: NoSearchResultsProps): ReactNode {
+export function NoSearchResults({
+  query,
+  area,
+  onClearArea,
+  onAsk,
+}: NoSearchResultsProps): ReactNode {
   const quotedQuery = `“${truncateText(query.replace(/["“”]/g, ""), MAX_QUOTED_QUERY_LENGTH)}”`;
   return (
     <EmptyState

@@ -17,7 +17,11 @@ type RecentSearchListProps = {
   onRemove: (queries: string[]) => void;
 };
 
-export function RecentSearchList({ queries, onSelect, onRemove }: RecentSearchListProps): ReactNode {
+export function RecentSearchList({
+  queries,
+  onSelect,
+  onRemove,
+}: RecentSearchListProps): ReactNode {
   const colors = useThemeColors();
   if (queries.length === 0) {
     return (

@@ -15,7 +15,12 @@ type SearchFieldProps = {
 
 const LABEL = "Search your memories";
 
-export function SearchField({ value, autoFocus, onChangeText, onSubmit }: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  autoFocus,
+  onChangeText,
+  onSubmit,
+}: SearchFieldProps): ReactNode {
   const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
 

@@ -8,10 +8,15 @@ import { NoticeBanner } from "../base/NoticeBanner";
 
 type SearchResultCountProps = { totalCount: number; correctedQuery: string | null };
 
-export function SearchResultCount({ totalCount, correctedQuery }: SearchResultCountProps): ReactNode {
+export function SearchResultCount({
+  totalCount,
+  correctedQuery,
+}: SearchResultCountProps): ReactNode {
   return (
     <View style={styles.container}>
-      {correctedQuery !== null && <NoticeBanner message={`Showing results for ${correctedQuery}`} />}
+      {correctedQuery !== null && (
+        <NoticeBanner message={`Showing results for ${correctedQuery}`} />
+      )}
       <AnnouncedText variant="label" color="gold" text={formatCount(totalCount, "result")} />
     </View>
   );

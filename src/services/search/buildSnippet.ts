@@ -2,7 +2,7 @@ import { maxBy } from "es-toolkit";
 
 import type { TextRange } from "../../../domain/textSection";
 import { sliceText } from "../../../domain/truncateText";
-import { findClauseMatches, mergeRanges, type ClauseMatch } from "./findMatchRanges";
+import { findClauseMatches, mergeRanges, type ClauseMatch } from "./findClauseMatches";
 import type { Clause } from "./parseQuery";
 
 export type Snippet = { text: string; highlights: TextRange[] };

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildNotes, searchContents, sliceRanges } from "../../../tests/support/searchIndex";
-import { findMatchRanges } from "./findMatchRanges";
+import { BLOCK_LENGTH, findMatchRanges } from "./findMatchRanges";
 
 // [rule, query, the original characters that it matches, the text around them with "_" as their placeholder]
 const MATCHES = [
@@ -136,6 +136,13 @@ describe("findMatchRanges", () => {
     const ranges = findMatchRanges(text, "school trip");
 
     expect(sliceRanges(text, ranges)).toEqual(["Trip", "school", "trip", "school"]);
+  });
+
+  it.each([-12, -4, 0])("finds a phrase once at offset %i from the end of a block", (offset) => {
+    const start = BLOCK_LENGTH + offset;
+    const text = `${" ".repeat(start)}school trip${" ".repeat(BLOCK_LENGTH)}`;
+
+    expect(findMatchRanges(text, '"school trip"')).toEqual([{ start, end: start + 11 }]);
   });
 
   it("merges matches that overlap", () => {

@@ -1,67 +1,43 @@
 import type { TextRange } from "../../../domain/textSection";
-import { parseQuery, type Clause, type Pattern } from "./parseQuery";
-import { tokenizeText, type Token } from "./tokenizeText";
-import { isWordStart, listCompoundKeys } from "./tokenKeys";
+import { findClauseMatches, mergeRanges } from "./findClauseMatches";
+import { foldText } from "./foldText";
+import { parseQuery, type Clause } from "./parseQuery";
 
-export type ClauseMatch = TextRange & { clause: Clause };
+export const BLOCK_LENGTH = 4_000;
+/** Text on each side of a block, so that the tokens at its edges are read whole. */
+const CONTEXT_LENGTH = 200;
+
+// Zero is left out because the tokeniser drops it from "09:45".
+const PREFILTER_CHARACTER_PATTERN = /[\p{L}1-9]/gu;
+const PREFILTER_GAP = "[^\\p{L}1-9]*";
 
 /** Returns the matches of each word and phrase of `query`, sorted and not overlapping. */
 export function findMatchRanges(text: string, query: string): TextRange[] {
-  return mergeRanges(findClauseMatches(text, parseQuery(query)));
-}
-
-/** Returns matches in order of `start`. Matches of different clauses can overlap. */
-export function findClauseMatches(text: string, clauses: Clause[]): ClauseMatch[] {
-  if (clauses.length === 0) return [];
-  const tokens = [...tokenizeText(text)];
-  const matches: ClauseMatch[] = [];
-  tokens.forEach((token, tokenIndex) => {
-    if (!token.boundary.canStartMatch) return;
-    for (const clause of clauses) {
-      for (const pattern of clause.patterns) {
-        if (pattern.key[0] !== token.key[0]) continue;
-        const findEnd = pattern.kind === "compound" ? findCompoundEnd : findPhraseEnd;
-        const end = findEnd(tokens, tokenIndex, pattern);
-        if (end !== undefined) matches.push({ start: token.start, end, clause });
-      }
+  const clauses = parseQuery(query);
+  const prefilter = buildPrefilter(clauses);
+  const ranges: TextRange[] = [];
+  for (let blockStart = 0; blockStart < text.length; blockStart += BLOCK_LENGTH) {
+    const blockEnd = blockStart + BLOCK_LENGTH;
+    const sliceStart = Math.max(0, blockStart - CONTEXT_LENGTH);
+    const slice = text.slice(sliceStart, blockEnd + query.length + CONTEXT_LENGTH);
+    if (!prefilter.test(foldText(slice))) continue;
+    for (const match of findClauseMatches(slice, clauses)) {
+      const start = sliceStart + match.start;
+      if (start >= blockStart && start < blockEnd)
+        ranges.push({ start, end: sliceStart + match.end });
     }
-  });
-  return matches;
-}
-
-/** `ranges` must be in order of `start`. */
-export function mergeRanges(ranges: TextRange[]): TextRange[] {
-  const mergedRanges: TextRange[] = [];
-  for (const { start, end } of ranges) {
-    const lastRange = mergedRanges.at(-1);
-    if (lastRange && start < lastRange.end) lastRange.end = Math.max(lastRange.end, end);
-    else mergedRanges.push({ start, end });
   }
-  return mergedRanges;
+  return mergeRanges(ranges);
 }
 
-function findCompoundEnd(
-  tokens: Token[],
-  startIndex: number,
-  pattern: Pattern,
-): number | undefined {
-  const keyIndex = listCompoundKeys(tokens, startIndex).findIndex((key) =>
-    pattern.isPrefix ? key.startsWith(pattern.key) : key === pattern.key,
-  );
-  return keyIndex === -1 ? undefined : tokens[startIndex + keyIndex]?.end;
-}
-
-function findPhraseEnd(tokens: Token[], startIndex: number, pattern: Pattern): number | undefined {
-  let token = tokens[startIndex];
-  if (!token || !isWordStart(token)) return undefined;
-  let key = token.key;
-  let nextIndex = startIndex + 1;
-  while (!key.startsWith(pattern.key)) {
-    token = tokens[nextIndex++];
-    if (!token || !pattern.key.startsWith(key)) return undefined;
-    key += token.boundary.phraseSeparator + token.key;
-  }
-  const nextToken = tokens[nextIndex];
-  const isAtWordEnd = key === pattern.key && (!nextToken || isWordStart(nextToken));
-  return pattern.isPrefix || isAtWordEnd ? token.end : undefined;
+/**
+ * Matches folded text that has the letters of any clause's first word. It is much cheaper than
+ * tokenising, which most blocks of a long document can then skip.
+ */
+function buildPrefilter(clauses: Clause[]): RegExp {
+  const alternatives = clauses
+    .flatMap((clause) => clause.patterns)
+    .map(({ key }) => foldText(key).replace(/ .*/, "").match(PREFILTER_CHARACTER_PATTERN) ?? [])
+    .map((characters) => characters.join(PREFILTER_GAP));
+  return new RegExp(alternatives.join("|"), "u");
 }

@@ -24,7 +24,11 @@ it("reopens without reading the offline copy", async () => {
 it("keeps each account's index separate", async () => {
   const { sqlDatabaseProvider } = (await createFixture()).options;
 
-  const index = await openMemoryIndex({ ...buildIndexOptions(), sqlDatabaseProvider, userId: "user-2" });
+  const index = await openMemoryIndex({
+    ...buildIndexOptions(),
+    sqlDatabaseProvider,
+    userId: "user-2",
+  });
 
   expect(await searchIds(index, "kettle")).toEqual([]);
 });

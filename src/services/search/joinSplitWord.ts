@@ -32,7 +32,8 @@ function buildCandidate(query: string, run: ClausePostings[]): JoinCandidate | n
   const start = Math.min(...run.map(({ clause }) => clause.start));
   const end = Math.max(...run.map(({ clause }) => clause.end));
   const words = query.slice(start, end);
-  if (run.some(({ clause }) => clause.isQuoted) || SHORT_DIGIT_GROUP_PATTERN.test(words)) return null;
+  if (run.some(({ clause }) => clause.isQuoted) || SHORT_DIGIT_GROUP_PATTERN.test(words))
+    return null;
   const joinedWord = words.replace(/\s/g, "");
   const [joinedClause, ...otherClauses] = parseQuery(joinedWord);
   if (!joinedClause || otherClauses.length > 0) return null;

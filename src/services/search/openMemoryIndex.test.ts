@@ -24,13 +24,24 @@ describe("reads", () => {
       buildNote("b", { id: "m1", area: "work" }),
     ]);
 
-    expect(await index.listMemories({ ...FIRST_PAGE, area: "health" })).toMatchObject([{ id: "m0" }]);
+    expect(await index.listMemories({ ...FIRST_PAGE, area: "health" })).toMatchObject([
+      { id: "m0" },
+    ]);
   });
 
   it("counts every status", async () => {
-    const index = await openTestIndex([...buildNotes("a", "b"), buildNote("c", { status: "local" })]);
+    const index = await openTestIndex([
+      ...buildNotes("a", "b"),
+      buildNote("c", { status: "local" }),
+    ]);
 
-    expect(await index.countByStatus()).toEqual({ local: 1, uploading: 0, processing: 0, ready: 2, failed: 0 });
+    expect(await index.countByStatus()).toEqual({
+      local: 1,
+      uploading: 0,
+      processing: 0,
+      ready: 2,
+      failed: 0,
+    });
   });
 });
 

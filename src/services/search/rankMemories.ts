@@ -72,7 +72,10 @@ function buildMatchTable({ postingLists }: ClausePostings): MatchTable {
       const patternCount = (patternCounts[memoryKey] ?? 0) + matchCount;
       patternCounts[memoryKey] = patternCount;
       matchCounts[memoryKey] = Math.max(matchCounts[memoryKey] ?? 0, patternCount);
-      firstFragmentIndexes[memoryKey] = Math.min(firstFragmentIndexes[memoryKey] ?? 0, fragmentIndex);
+      firstFragmentIndexes[memoryKey] = Math.min(
+        firstFragmentIndexes[memoryKey] ?? 0,
+        fragmentIndex,
+      );
     }
   }
   return { matchCounts, firstFragmentIndexes };

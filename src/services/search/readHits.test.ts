@@ -78,14 +78,17 @@ it("shows a matching file name that the title hides", async () => {
   });
 });
 
-it.each(["excess", '"voluntary excess"'])("names the page of %s in a long document", async (query) => {
-  const pages = Array.from({ length: 60 }, (_, pageIndex) => ({
-    pageIndex,
-    text: pageIndex === 57 ? "Voluntary excess" : `𠮷 ${FILLER.repeat(60)}`,
-  }));
+it.each(["excess", '"voluntary excess"'])(
+  "names the page of %s in a long document",
+  async (query) => {
+    const pages = Array.from({ length: 60 }, (_, pageIndex) => ({
+      pageIndex,
+      text: pageIndex === 57 ? "Voluntary excess" : `𠮷 ${FILLER.repeat(60)}`,
+    }));
 
-  expect((await readHit(buildSectionedMemory(pages), query)).location.pageIndex).toBe(57);
-});
+    expect((await readHit(buildSectionedMemory(pages), query)).location.pageIndex).toBe(57);
+  },
+);
 
 it("names the time of the sentence that matches", async () => {
   const spans = [

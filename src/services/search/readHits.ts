@@ -5,7 +5,7 @@ import type { TextLocation } from "../../../domain/memoryText";
 import type { SearchHit } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
 import { buildSnippet, SNIPPET_LENGTH } from "./buildSnippet";
-import { findClauseMatches, mergeRanges } from "./findMatchRanges";
+import { findClauseMatches, mergeRanges } from "./findClauseMatches";
 import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./rowIds";
 import type { Clause } from "./parseQuery";
 import type { RankedMemory } from "./rankMemories";

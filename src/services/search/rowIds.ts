@@ -16,7 +16,9 @@ export function buildFragmentId(memoryKey: number, fragmentIndex: number): numbe
 }
 
 export function encodePosting({ memoryKey, fragmentIndex, matchCount }: Posting): number {
-  return buildFragmentId(memoryKey, fragmentIndex) * ID_BASE + Math.min(matchCount, MAX_MATCH_COUNT);
+  return (
+    buildFragmentId(memoryKey, fragmentIndex) * ID_BASE + Math.min(matchCount, MAX_MATCH_COUNT)
+  );
 }
 
 export function decodePosting(posting: number): Posting {

@@ -1,5 +1,5 @@
 import type { TextRange } from "../../../domain/textSection";
-import { foldToken } from "./foldToken";
+import { foldToken } from "./foldText";
 import { BOUNDARIES, classifyBoundary, type TokenBoundary, type TokenKind } from "./tokenBoundary";
 
 /**

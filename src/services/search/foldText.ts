@@ -21,20 +21,26 @@ const REPLACEMENTS: Record<string, string> = {
   ø: "o",
   ŧ: "t",
   ς: "σ",
+  // Apostrophes that Unicode classes as letters.
+  "\u02BB": "'",
+  "\u02BC": "'",
   // The fraction slash, which gives "½" the key of "1/2".
   "⁄": "-",
 };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g");
 
-/** Returns the key by which a token is compared: without case, accents, ligatures or width. */
-export function foldToken(token: string): string {
-  if (ASCII_TOKEN_PATTERN.test(token)) return token.toLowerCase();
-  return token
+/** Returns `text` decomposed, without case, accents, ligatures or width. Offsets are not kept. */
+export function foldText(text: string): string {
+  return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(OPTIONAL_MARK_PATTERN, "")
-    .replace(NON_KEY_PATTERN, "")
     .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character] ?? character)
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
-    .normalize("NFC");
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Returns the key by which a token is compared. */
+export function foldToken(token: string): string {
+  if (ASCII_TOKEN_PATTERN.test(token)) return token.toLowerCase();
+  return foldText(token).replace(NON_KEY_PATTERN, "").normalize("NFC");
 }
