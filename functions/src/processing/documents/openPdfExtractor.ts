@@ -3,8 +3,8 @@ import type { PDFPageProxy } from "pdfjs-dist";
 import type { Extractor } from "../extractor";
 import { createThumbnail } from "../images/createThumbnail";
 import { buildPdfPageText, type PageText } from "./buildPdfPageText";
-import { createDamagedError, validatePageCount } from "./documentErrors";
-import { loadPdf } from "./loadPdf";
+import { createDamagedError, validatePageCount, validateScanPixelCount } from "./documentErrors";
+import { findLargestImagePixelCount, loadPdf } from "./loadPdf";
 import { planPdfOcr, type PagePlan } from "./planPdfOcr";
 import { readPdfRuns } from "./readPdfRuns";
 import { hasScanSizedImage, renderPdfPage } from "./renderPdfPage";
@@ -20,6 +20,9 @@ export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
   try {
     validatePageCount(pdf.numPages);
     plans = planPdfOcr(await readPdfRuns(pdf));
+    if (plans.some(({ textLayer }) => textLayer === "missing")) {
+      validateScanPixelCount(findLargestImagePixelCount(bytes));
+    }
   } catch (error) {
     await pdf.destroy();
     throw createDamagedError(error);
