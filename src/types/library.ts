@@ -79,7 +79,7 @@ export interface MediaCache {
 }
 
 export type SyncStatus = {
-  /** Memories and tasks with changes that the server does not have yet. */
+  /** Records with changes that the server does not have yet. */
   pendingCount: number;
   /** False on a new device until the first pull is complete. */
   hasCompletedFirstPull: boolean;

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import type { Auth } from "firebase/auth";
 
 import { NetworkError } from "../../../domain/errors";
@@ -12,13 +13,18 @@ const MEASUREMENT_TOLERANCE_MS = 2_000;
  */
 export function createClockOffsetReader(auth: Auth): () => Promise<number> {
   let measurement: { measuredAt: number; offsetMs: number } | null = null;
-  return async () => {
+  // Concurrent callers share one measurement.
+  const mutex = new Mutex();
+
+  async function readOffsetMs(): Promise<number> {
     // The age is negative after the device's clock was set back.
     if (!measurement || Math.abs(Date.now() - measurement.measuredAt) > MEASUREMENT_LIFETIME_MS) {
       measurement = { offsetMs: await measureClockOffset(auth), measuredAt: Date.now() };
     }
     return measurement.offsetMs;
-  };
+  }
+
+  return () => mutex.runExclusive(readOffsetMs);
 }
 
 async function measureClockOffset(auth: Auth): Promise<number> {

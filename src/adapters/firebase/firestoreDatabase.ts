@@ -36,18 +36,17 @@ const REFUSAL_CODES: string[] = [
   "invalid-argument",
   "out-of-range",
 ] satisfies FirestoreErrorCode[];
+const WRITE_REFUSAL_MESSAGE = "The server didn't accept this. It's still on this device.";
+const READ_REFUSAL_MESSAGE = "Couldn't fetch your latest changes. What's here is safe.";
 
 export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
   const auth = getAuth(firestore.app);
 
-  function translateError(error: unknown, userId: string, collectionName: string): unknown {
-    if (!(error instanceof FirebaseError)) return error;
-    const message = `Firestore request failed: collection=${collectionName} code=${error.code}`;
-    // The rules also deny a request that was sent after the user's sign-in expired.
-    const isRefusal = REFUSAL_CODES.includes(error.code) && auth.currentUser?.uid === userId;
-    return isRefusal
-      ? new UserFacingError(message, "The server didn't accept this. It's still on this device.")
-      : new NetworkError(message);
+  /** The rules also deny a request that is sent after the sign-in expired, which is not final. */
+  function createRefusalError(error: FirebaseError, userId: string, userMessage: string): Error {
+    const message = `Firestore refused a request: code=${error.code}`;
+    const isSignedIn = auth.currentUser?.uid === userId;
+    return isSignedIn ? new UserFacingError(message, userMessage) : new NetworkError(message);
   }
 
   async function commitOutcome<Result>(
@@ -69,13 +68,14 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
         return result;
       });
     } catch (error) {
+      if (!(error instanceof FirebaseError)) throw error;
+      if (!REFUSAL_CODES.includes(error.code)) {
+        throw new NetworkError(`Firestore transaction failed: code=${error.code}`);
+      }
       // The rules run before the transaction's precondition, so a concurrent write can cause a
       // denial. A denial is final only when it repeats on the same version.
-      const isDenied = error instanceof FirebaseError && error.code === "permission-denied";
-      if (isDenied && readVersion !== deniedVersion) {
-        return commitOutcome(address, computeOutcome, readVersion);
-      }
-      throw translateError(error, address.userId, address.collectionName);
+      if (readVersion !== deniedVersion) return commitOutcome(address, computeOutcome, readVersion);
+      throw createRefusalError(error, address.userId, WRITE_REFUSAL_MESSAGE);
     }
   }
 
@@ -98,8 +98,9 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
             isFull: snapshot.size === pageQuery.limit,
           });
         },
+        // The SDK reconnects by itself, so an error here is a refusal, such as a missing index.
         (error) =>
-          observer.onError(translateError(error, pageQuery.userId, pageQuery.collectionName)),
+          observer.onError(createRefusalError(error, pageQuery.userId, READ_REFUSAL_MESSAGE)),
       );
     },
   };

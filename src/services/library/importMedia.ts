@@ -1,11 +1,8 @@
 import { range } from "es-toolkit";
 
 import { UserFacingError } from "../../../domain/errors";
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_FILE_SIZE_BYTES,
-  MAX_SCAN_PAGE_COUNT,
-} from "../../../domain/limits";
+import { assertFileSize } from "../../../domain/fileSize";
+import { BYTES_PER_MEGABYTE, MAX_SCAN_PAGE_COUNT } from "../../../domain/limits";
 import { isRecordingKind } from "../../../domain/memory";
 import type { NewMediaMemory } from "../../types/library";
 import type { FileStore } from "../../types/storage";
@@ -68,13 +65,5 @@ function assertFileCount(fileCount: number): void {
   throw new UserFacingError(
     `fileCount=${fileCount} is outside 1..MAX_SCAN_PAGE_COUNT=${MAX_SCAN_PAGE_COUNT}`,
     `A scan can have 1 to ${MAX_SCAN_PAGE_COUNT} pages.`,
-  );
-}
-
-function assertFileSize(sizeBytes: number): void {
-  if (sizeBytes <= MAX_FILE_SIZE_BYTES) return;
-  throw new UserFacingError(
-    `sizeBytes=${sizeBytes} exceeds MAX_FILE_SIZE_BYTES=${MAX_FILE_SIZE_BYTES}`,
-    `This file is ${Math.ceil(sizeBytes / BYTES_PER_MEGABYTE)} MB. Files can be up to ${MAX_FILE_SIZE_BYTES / BYTES_PER_MEGABYTE} MB.`,
   );
 }

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import { generateId } from "../sync/generateId";
+import { throwStorageWriteError } from "../sync/storageErrors";
 import type { SyncContext } from "../sync/syncContext";
 
 const ID_SEPARATOR = ",";
@@ -32,7 +33,7 @@ export function createMemoryJournal(
     return statusStore.runMonitored(`journal/${journalId}`, async () => {
       try {
         await lifecycle.runWrite(async () => {
-          await mutex.runExclusive(() => reconcile(memories));
+          await mutex.runExclusive(() => reconcile(memories)).catch(throwStorageWriteError);
           await directory.removeValues([journalId]);
         });
       } finally {

@@ -1,22 +1,18 @@
-import { Mutex } from "async-mutex";
 import { z } from "zod";
 
 import { UserFacingError } from "../../../domain/errors";
 import { formatCount } from "../../../domain/format";
-import { MAX_CORRECTION_LENGTH, MAX_FILE_NAME_LENGTH } from "../../../domain/limits";
+import { MAX_CORRECTION_LENGTH } from "../../../domain/limits";
 import type { Memory } from "../../../domain/memory";
-import { idSchema } from "../../../domain/record";
 import { buildCorrectionId } from "../../../domain/textSection";
-import { sliceText } from "../../../domain/truncateText";
-import type { MemoryEdit, MemoryService, NewMediaMemory } from "../../types/library";
+import type { MemoryEdit, MemoryService } from "../../types/library";
 import type { LiveEntry } from "../sync/entry";
 import { buildEditedRecord, createEntry, editEntry, setPushState } from "../sync/entryTransitions";
 import { generateId } from "../sync/generateId";
 import { buildNewRecordFields } from "../sync/syncedCollection";
-import { importMedia } from "./importMedia";
 import type { LibraryStores } from "./libraryStores";
+import type { MediaMemoryCreator } from "./mediaMemoryCreator";
 import { readMemoryContent } from "./memoryContent";
-import { buildMemoryDirectoryPath } from "./memoryPaths";
 import { buildNewMemory, parseBody, parseText, parseTitle } from "./newMemory";
 import { createConflictCopy, mergeNoteBody } from "./noteConflicts";
 import { readExtractedSections } from "./textPartFiles";
@@ -28,11 +24,12 @@ const correctionTextSchema = z
     `A correction can be up to ${formatCount(MAX_CORRECTION_LENGTH, "character")}.`,
   );
 
-export function createMemoryService(stores: LibraryStores): MemoryService {
+export function createMemoryService(
+  stores: LibraryStores,
+  { createMediaMemory }: MediaMemoryCreator,
+): MemoryService {
   const { memories, context } = stores;
   const { runWrite } = context.lifecycle;
-  // A repeated save must not overwrite or clean up the files of the one in progress.
-  const importMutex = new Mutex();
 
   return {
     getMemoryContent: (memoryId) => readMemoryContent(stores, memoryId),
@@ -40,36 +37,13 @@ export function createMemoryService(stores: LibraryStores): MemoryService {
       memories.insertRecord(
         buildNewMemory(context.userId, { id, title, area, kind: "note", body: parseBody(body) }),
       ),
-    createMediaMemory: (memory) =>
-      runWrite(() => importMutex.runExclusive(() => createMediaMemory(stores, memory))),
+    createMediaMemory,
     editMemory: (memoryId, edit) => runWrite(() => editMemory(stores, memoryId, edit)),
     correctSection: (memoryId, sectionIndex, text) =>
       runWrite(() => correctSection(stores, memoryId, sectionIndex, text)),
     retryMemory: (memoryId) => memories.updateLiveEntry(memoryId, requestRetry),
     deleteMemory: memories.deleteRecord,
   };
-}
-
-async function createMediaMemory(stores: LibraryStores, memory: NewMediaMemory): Promise<void> {
-  const { fileStore, userId } = stores.context;
-  const { id, kind, title, area, fileName, durationSec } = memory;
-  if (await stores.memories.readEntry(idSchema.parse(id))) return;
-  try {
-    const record = buildNewMemory(userId, {
-      id,
-      kind,
-      title,
-      area,
-      mediaIds: await importMedia(stores.context, memory),
-      mediaMime: memory.mime,
-      fileName: fileName ? sliceText(fileName, MAX_FILE_NAME_LENGTH) : null,
-      durationSec: durationSec === undefined ? null : Math.round(durationSec),
-    });
-    await stores.memories.insertRecord(record);
-  } catch (error) {
-    await fileStore.deletePath(buildMemoryDirectoryPath(userId, id));
-    throw error;
-  }
 }
 
 async function editMemory(

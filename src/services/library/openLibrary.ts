@@ -11,6 +11,7 @@ import { createSyncedCollection } from "../sync/syncedCollection";
 import type { SyncWorker } from "../sync/syncWorker";
 import { createLibraryStores, type LibraryStores } from "./libraryStores";
 import { createMediaCache } from "./mediaCache";
+import { createMediaMemoryCreator } from "./mediaMemoryCreator";
 import { readMemoryBatches } from "./memoryContent";
 import { createMemoryJournal, type MemoryJournal } from "./memoryJournal";
 import { createMemoryService } from "./memoryService";
@@ -24,6 +25,7 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
     reconcileMemories(stores, memoryIndex, memories),
   );
   const stores = createLibraryStores(context, journal);
+  const mediaMemoryCreator = createMediaMemoryCreator(stores);
   const workers = await openSyncWorkers(stores, journal);
   const memoryIndex = await openMemoryIndex({
     sqlDatabaseProvider: services.sqlDatabaseProvider,
@@ -34,6 +36,7 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
 
   function resumeSync(): void {
     void journal.recover();
+    void mediaMemoryCreator.removeAbandonedFiles();
     for (const worker of workers) worker.resume();
   }
 
@@ -42,7 +45,7 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
 
   const { getStatus, subscribe } = context.statusStore;
   return {
-    memories: createMemoryService(stores),
+    memories: createMemoryService(stores, mediaMemoryCreator),
     memoryIndex,
     mediaCache: createMediaCache(stores),
     tasks: createSyncedCollection(stores.tasks, userId),

@@ -28,10 +28,7 @@ export async function readExtractedSections(
   const directoryPath = buildTextDirectoryPath(userId, memoryId);
   const fileNames = await fileStore.listDirectory(directoryPath);
   const fileContents = await Promise.all(
-    fileNames
-      // An interrupted write can leave a temporary file.
-      .filter((fileName) => /^\d+\.json$/.test(fileName))
-      .map((fileName) => fileStore.readText(`${directoryPath}/${fileName}`)),
+    fileNames.map((fileName) => fileStore.readText(`${directoryPath}/${fileName}`)),
   );
   const [error, sections] = attempt(() => {
     const parts = fileContents.map((json) => textPartSchema.parse(JSON.parse(json)));

@@ -1,19 +1,22 @@
 import { Mutex } from "async-mutex";
-import { attempt, isEqual, isNotNil } from "es-toolkit";
+import { isEqual, isNotNil, partition } from "es-toolkit";
 
 import type { SyncedRecord } from "../../../domain/record";
 import type { Unsubscribe } from "../../types/backend";
 import type { RecordChange } from "../../types/library";
 import { createEmitter } from "../createEmitter";
 import type { CollectionDefinition, RecordTransition } from "./collectionDefinition";
-import { buildEntrySchema, type Entry, type LiveEntry } from "./entry";
+import type { Entry, LiveEntry } from "./entry";
+import { createEntryStorage, type EntryTransition } from "./entryStorage";
 import { buildEditedRecord, createEntry, deleteEntry, isEntryPending } from "./entryTransitions";
 import { createOutbox, type Outbox } from "./outbox";
-import { createUnreadableValueError } from "./storageErrors";
 import type { SyncContext } from "./syncContext";
 
 /** Returns its argument to leave the entry as it is, or null to forget the record on this device. */
 export type EntryUpdater<T> = (entry: Entry<T> | null) => Entry<T> | null;
+
+type EntryUpdaters<T> = Map<string, EntryUpdater<T>>;
+type TransitionSource<T> = () => Promise<EntryTransition<T>[]>;
 
 /** The offline copy of one collection. */
 export type EntryStore<T> = {
@@ -35,52 +38,26 @@ export type EntryStore<T> = {
   /** Does nothing if the record is missing or deleted. */
   updateLiveEntry(id: string, updater: (entry: LiveEntry<T>) => Entry<T>): Promise<void>;
   /** An unreadable entry counts as missing, unless it has unsent changes: then it is skipped. */
-  updateEntries(updaters: Map<string, EntryUpdater<T>>): Promise<void>;
+  updateEntries(updaters: EntryUpdaters<T>): Promise<void>;
   getVisibleRecord(entry: Entry<T> | null): T | null;
   subscribe(listener: (changes: RecordChange<T>[]) => void): Unsubscribe;
 };
-
-type EntryTransition<T> = { id: string; previousEntry: Entry<T> | null; entry: Entry<T> | null };
 
 export function createEntryStore<T extends SyncedRecord>(
   context: SyncContext,
   definition: CollectionDefinition<T>,
 ): EntryStore<T> {
-  const { lifecycle, statusStore } = context;
-  const directory = context.openKeyDirectory("records", definition.name);
+  const storage = createEntryStorage(context, definition);
   const outbox = createOutbox(context, definition.name);
-  const entrySchema = buildEntrySchema(definition.recordSchema);
   const emitter = createEmitter<RecordChange<T>[]>();
   const mutex = new Mutex();
-  const unreadableIds = new Set<string>();
-  const buildKey = (id: string): string => `records/${definition.name}/${id}`;
 
   function getVisibleRecord(entry: Entry<T> | null): T | null {
     if (entry?.type !== "live") return null;
     return definition.buildVisibleRecord?.(entry) ?? buildEditedRecord(entry);
   }
 
-  async function readEntries(ids: string[]): Promise<Map<string, Entry<T>>> {
-    const entries = new Map<string, Entry<T>>();
-    for (const [id, json] of await directory.readValues(ids)) {
-      const [, entry] = attempt(() => entrySchema.parse(JSON.parse(json)));
-      if (entry) {
-        entries.set(id, entry);
-      } else {
-        unreadableIds.add(id);
-        statusStore.setError(buildKey(id), createUnreadableValueError(buildKey(id)));
-      }
-    }
-    return entries;
-  }
-
-  async function readEntry(id: string): Promise<Entry<T> | null> {
-    const entry = (await readEntries([id])).get(id) ?? null;
-    if (!entry && unreadableIds.has(id)) throw createUnreadableValueError(buildKey(id));
-    return entry;
-  }
-
-  function listVisibleTransitions(transitions: EntryTransition<T>[]): RecordTransition<T>[] {
+  function listVisibleChanges(transitions: EntryTransition<T>[]): RecordTransition<T>[] {
     return transitions.flatMap(({ id, previousEntry, entry }) => {
       const previousRecord = getVisibleRecord(previousEntry);
       const record = getVisibleRecord(entry);
@@ -89,41 +66,33 @@ export function createEntryStore<T extends SyncedRecord>(
     });
   }
 
-  /** The outbox is written first, so a kill cannot leave a pending entry that is never sent. */
-  async function storeTransitions(transitions: EntryTransition<T>[]): Promise<void> {
-    const selectIds = (predicate: (entry: Entry<T> | null) => boolean): string[] =>
-      transitions.filter(({ entry }) => predicate(entry)).map(({ id }) => id);
-    await outbox.addIds(selectIds(isEntryPending));
-    await directory.writeValues(
-      transitions
-        .filter(({ previousEntry, entry }) => entry && !isEqual(entry, previousEntry))
-        .map(({ id, entry }) => [id, JSON.stringify(entry)]),
-    );
-    await directory.removeValues(selectIds((entry) => entry === null));
-    for (const { id } of transitions) {
-      if (unreadableIds.delete(id)) statusStore.clearError(buildKey(id));
+  async function applyTransitions(computeTransitions: TransitionSource<T>): Promise<void> {
+    const releaseLock = await mutex.acquire();
+    let finishWrite: (() => Promise<void>) | undefined;
+    try {
+      const transitions = await computeTransitions();
+      const changes = listVisibleChanges(transitions);
+      const [pending, settled] = partition(transitions, ({ entry }) => isEntryPending(entry));
+      finishWrite = await definition.prepareWrite?.(changes);
+      // The outbox is written first, so a kill cannot leave a pending entry that is never sent.
+      await outbox.addIds(listIds(pending));
+      await storage.writeTransitions(transitions);
+      if (changes.length > 0) emitter.emit(changes.map(({ id, record }) => ({ id, record })));
+      await outbox.removeIds(listIds(settled));
+      await outbox.announceIds(listIds(transitions));
+    } finally {
+      releaseLock();
+      await finishWrite?.();
     }
-    await outbox.removeIds(selectIds((entry) => !isEntryPending(entry)));
   }
 
-  function writeEntries(computeTransitions: () => Promise<EntryTransition<T>[]>): Promise<void> {
-    return lifecycle.runWrite(async () => {
-      const { transitions, changes, finishWrite } = await mutex.runExclusive(async () => {
-        const transitions = await computeTransitions();
-        const changes = listVisibleTransitions(transitions);
-        const finishWrite = await definition.prepareWrite?.(changes);
-        await storeTransitions(transitions);
-        return { transitions, changes, finishWrite };
-      });
-      await finishWrite?.();
-      outbox.announceIds(transitions.map(({ id }) => id));
-      if (changes.length > 0) emitter.emit(changes.map(({ id, record }) => ({ id, record })));
-    });
+  function writeEntries(computeTransitions: TransitionSource<T>): Promise<void> {
+    return context.lifecycle.runWrite(() => applyTransitions(computeTransitions));
   }
 
   function updateEntry(id: string, updater: EntryUpdater<T>): Promise<void> {
     return writeEntries(async () => {
-      const previousEntry = await readEntry(id);
+      const previousEntry = await storage.readEntry(id);
       const entry = updater(previousEntry);
       // An invalid value would make the entry unreadable, here and on every other device.
       if (entry?.type === "live") definition.recordSchema.parse(buildEditedRecord(entry));
@@ -131,40 +100,43 @@ export function createEntryStore<T extends SyncedRecord>(
     });
   }
 
+  async function runUpdaters(updaters: EntryUpdaters<T>): Promise<EntryTransition<T>[]> {
+    const entries = await storage.readEntries([...updaters.keys()]);
+    return [...updaters].map(([id, updater]) => {
+      const previousEntry = entries.get(id) ?? null;
+      return { id, previousEntry, entry: updater(previousEntry) };
+    });
+  }
+
   return {
     definition,
     outbox,
-    readEntry,
+    getVisibleRecord,
+    updateEntry,
+    readEntry: storage.readEntry,
+    subscribe: emitter.subscribe,
+    listIds: () => mutex.runExclusive(storage.listIds),
     async readRecords(ids) {
-      const entries = await readEntries(ids);
+      const entries = await storage.readEntries(ids);
       return [...entries.values()].map(getVisibleRecord).filter(isNotNil);
     },
     async findDeletedIds(ids) {
-      const entries = await readEntries(ids);
+      const entries = await storage.readEntries(ids);
       return new Set(ids.filter((id) => entries.get(id)?.type === "deleted"));
     },
     insertRecord: (record) => updateEntry(record.id, (entry) => entry ?? createEntry(record)),
-    deleteRecord: (id) =>
-      writeEntries(async () => {
-        const previousEntry = (await readEntries([id])).get(id) ?? null;
-        return [{ id, previousEntry, entry: deleteEntry(previousEntry) }];
-      }),
-    getVisibleRecord,
-    updateEntry,
-    subscribe: emitter.subscribe,
-    listIds: () => mutex.runExclusive(async () => [...(await directory.getIds())]),
+    deleteRecord: (id) => writeEntries(() => runUpdaters(new Map([[id, deleteEntry]]))),
     updateLiveEntry: (id, updater) =>
       updateEntry(id, (entry) => (entry?.type === "live" ? updater(entry) : entry)),
     updateEntries: (updaters) =>
       writeEntries(async () => {
-        const entries = await readEntries([...updaters.keys()]);
+        const transitions = await runUpdaters(updaters);
         const pendingIds = await outbox.getIds();
-        return [...updaters]
-          .filter(([id]) => !(unreadableIds.has(id) && pendingIds.has(id)))
-          .map(([id, updater]) => {
-            const previousEntry = entries.get(id) ?? null;
-            return { id, previousEntry, entry: updater(previousEntry) };
-          });
+        return transitions.filter(({ id }) => !(storage.isUnreadable(id) && pendingIds.has(id)));
       }),
   };
+}
+
+function listIds(transitions: { id: string }[]): string[] {
+  return transitions.map(({ id }) => id);
 }

@@ -127,6 +127,14 @@ function replaceServerState<T>(entry: Entry<T> | null, serverState: ServerState<
     return { type: "deleted", deletedAt: serverState.deletedAt, isPending: false };
   }
   if (entry?.type === "deleted") return entry;
-  const { record, version, fieldUpdatedAt } = serverState;
-  return { ...(entry ?? createEntry(record)), baseRecord: record, version, fieldUpdatedAt };
+  const { record, version, fieldUpdatedAt, recentChangeIds } = serverState;
+  const { sentChange, ...localState } = entry ?? createEntry(record);
+  const isChangeConfirmed = sentChange !== null && recentChangeIds.includes(sentChange.id);
+  return {
+    ...localState,
+    baseRecord: record,
+    version,
+    fieldUpdatedAt,
+    sentChange: isChangeConfirmed ? null : sentChange,
+  };
 }

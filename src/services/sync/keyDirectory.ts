@@ -1,6 +1,14 @@
+import { chunk, isNotNil } from "es-toolkit";
+
 import type { KeyValueStore } from "../../types/storage";
 import { buildUserPath } from "../userStorage";
 import { throwStorageWriteError } from "./storageErrors";
+
+// AsyncStorage's multiGet takes time quadratic in the number of keys.
+const READ_BATCH_SIZE = 250;
+
+/** The value of a key whose existence is all that matters. */
+export const MARKER_VALUE = "1";
 
 /** The AsyncStorage keys under one prefix, addressed by their last segment. */
 export type KeyDirectory = {
@@ -30,14 +38,16 @@ export function createKeyDirectoryOpener(
     return {
       getIds,
       async readValues(ids) {
-        // AsyncStorage rejects an empty batch.
-        if (ids.length === 0) return new Map();
-        const entries = await keyValueStore.multiGet(ids.map((id) => prefix + id));
-        return new Map(
-          entries.flatMap(([key, value]) => (value === null ? [] : [[extractId(key), value]])),
-        );
+        const values = new Map<string, string>();
+        for (const batchIds of chunk(ids, READ_BATCH_SIZE)) {
+          const entries = await keyValueStore.multiGet(batchIds.map((id) => prefix + id));
+          for (const [key, value] of entries)
+            if (isNotNil(value)) values.set(extractId(key), value);
+        }
+        return values;
       },
       async writeValues(entries) {
+        // AsyncStorage rejects an empty batch.
         if (entries.length === 0) return;
         const storedIds = await getIds();
         await keyValueStore

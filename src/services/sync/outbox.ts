@@ -1,33 +1,31 @@
 import type { Unsubscribe } from "../../types/backend";
 import { createEmitter } from "../createEmitter";
+import { MARKER_VALUE } from "./keyDirectory";
 import type { SyncContext } from "./syncContext";
 
-const MARKER_VALUE = "1";
+type OutboxEvent = { ids: string[]; pendingIds: ReadonlySet<string> };
 
 /** One durable marker for each record with changes to send. The changes are in the record's entry. */
 export type Outbox = {
   getIds(): Promise<ReadonlySet<string>>;
   addIds(ids: string[]): Promise<void>;
-  /** Never rejects: a marker that remains is removed when the push finds nothing to send. */
   removeIds(ids: string[]): Promise<void>;
-  /** Tells the subscribers that the entries of `ids` were written. */
-  announceIds(ids: string[]): void;
-  subscribe(listener: (ids: string[]) => void): Unsubscribe;
+  /** Publishes the pending count and notifies the subscribers. `ids` defaults to every pending id. */
+  announceIds(ids?: string[]): Promise<void>;
+  subscribe(listener: (event: OutboxEvent) => void): Unsubscribe;
 };
 
 export function createOutbox(context: SyncContext, collectionName: string): Outbox {
   const directory = context.openKeyDirectory("outbox", collectionName);
-  const emitter = createEmitter<string[]>();
-
-  async function publishIds(): Promise<ReadonlySet<string>> {
-    const pendingIds = await directory.getIds();
-    context.statusStore.setPendingCount(collectionName, pendingIds.size);
-    return pendingIds;
-  }
+  const emitter = createEmitter<OutboxEvent>();
 
   return {
-    getIds: publishIds,
-    announceIds: emitter.emit,
+    getIds: directory.getIds,
+    async announceIds(ids) {
+      const pendingIds = await directory.getIds();
+      context.statusStore.setPendingCount(collectionName, pendingIds.size);
+      emitter.emit({ ids: ids ?? [...pendingIds], pendingIds });
+    },
     subscribe: emitter.subscribe,
     async addIds(ids) {
       const pendingIds = await directory.getIds();
@@ -36,10 +34,7 @@ export function createOutbox(context: SyncContext, collectionName: string): Outb
     },
     async removeIds(ids) {
       const pendingIds = await directory.getIds();
-      await directory
-        .removeValues(ids.filter((id) => pendingIds.has(id)))
-        .catch((error: unknown) => context.errorReporter.reportError(error));
-      await publishIds();
+      await directory.removeValues(ids.filter((id) => pendingIds.has(id)));
     },
   };
 }

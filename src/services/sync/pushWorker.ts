@@ -48,17 +48,16 @@ export function createPushWorker<T extends SyncedRecord>(
 
   /** `ids` defaults to the whole outbox. */
   function startPushes(ids?: string[]): Promise<void> {
-    return statusStore.runMonitored(errorSource, async () => {
-      const pendingIds = await store.outbox.getIds();
-      for (const id of ids ?? pendingIds) {
-        delayedIds.delete(id);
-        if (!pendingIds.has(id)) statusStore.clearError(`${errorSource}/${id}`);
-        else if (lifecycle.isOpen() && !activeIds.has(id)) void runPush(id);
-      }
-    });
+    return statusStore.runMonitored(errorSource, () => store.outbox.announceIds(ids));
   }
 
-  store.outbox.subscribe((ids) => void startPushes(ids));
+  store.outbox.subscribe(({ ids, pendingIds }) => {
+    for (const id of ids) {
+      delayedIds.delete(id);
+      if (!pendingIds.has(id)) statusStore.clearError(`${errorSource}/${id}`);
+      else if (lifecycle.isOpen() && !activeIds.has(id)) void runPush(id);
+    }
+  });
 
   return {
     resume() {

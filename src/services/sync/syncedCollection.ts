@@ -19,8 +19,7 @@ export function createSyncedCollection<T extends SyncedRecord>(
   return {
     getRecord: async (id) => store.getVisibleRecord(await store.readEntry(id)),
     listRecords: async () => store.readRecords(await store.listIds()),
-    createRecord: (id, fields) =>
-      store.updateEntry(id, (entry) => entry ?? createEntry(buildRecord(id, fields))),
+    createRecord: async (id, fields) => store.insertRecord(buildRecord(id, fields)),
     updateRecord: (id, fields) => store.updateLiveEntry(id, (entry) => editEntry(entry, fields)),
     deleteRecord: store.deleteRecord,
     storeServerRecord: (record) =>
