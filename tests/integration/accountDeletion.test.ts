@@ -12,12 +12,13 @@ import { sendMagicLink } from "../../functions/src/auth/sendMagicLink";
 import { createFirestoreProfileGateway } from "../../src/adapters/account/firestoreProfileGateway";
 import { callFunction, createAccount } from "./support/accountClients";
 import { functionServices } from "./support/functionServices";
+import { createMemory, waitUntilProcessed } from "./support/memories";
 
 const { auth, firestore } = functionServices;
 const objectStore = functionServices.getObjectStore();
 const CONFIRMED_REQUEST = { confirmation: "DELETE" };
 
-/** Writes a document to every collection, an object and a magic link. */
+/** Stores a processed text file, a magic link, and one more document in every collection. */
 async function storeUserData({ user, credentials }: SignedInClient) {
   const batch = firestore.batch();
   for (const name of Object.values(COLLECTIONS)) {
@@ -25,10 +26,11 @@ async function storeUserData({ user, credentials }: SignedInClient) {
     batch.set(firestore.collection(name).doc(), { userId: user.uid });
   }
   await batch.commit();
-  await objectStore.putObject(`${user.uid}/memory/file`, {
-    bytes: Buffer.from("content"),
-    mime: "text/plain",
-  });
+  const memory = await createMemory(
+    { userId: user.uid, kind: "document" },
+    { mime: "text/plain", files: [Buffer.from("The lease ends in June.")] },
+  );
+  expect((await waitUntilProcessed(memory.id)).status).toBe("ready");
   await sendMagicLink(
     functionServices,
     { email: credentials.email, deviceSecret: randomUUID() },

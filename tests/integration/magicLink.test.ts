@@ -13,7 +13,7 @@ import {
 import { parseMagicLinkCode, type RedemptionResponse } from "../../domain/account";
 import { COLLECTIONS } from "../../domain/collections";
 import { MAX_MAGIC_LINKS_PER_HOUR } from "../../domain/limits";
-import { computeHash, getMagicLinkReference } from "../../functions/src/auth/magicLinks";
+import { computeHash } from "../../functions/src/auth/magicLinks";
 import { redeemMagicLink } from "../../functions/src/auth/redeemMagicLink";
 import {
   MAX_MAGIC_LINKS_PER_IP_PER_HOUR,

@@ -56,7 +56,7 @@ async function enforceHourlyLimit(
 }
 
 function throwMailRefusal(error: unknown): never {
-  logger.error("magic link delivery failed", loggedSmtpErrorSchema.safeParse(error).data);
+  logger.error("magic link delivery failed", { ...loggedSmtpErrorSchema.safeParse(error).data });
   throw createRefusal(
     "unavailable",
     "SMTP delivery failed",
