@@ -3,14 +3,7 @@ import { copySqliteBuild } from "./copySqliteBuild";
 import { runCommand } from "./runCommand";
 
 await copySqliteBuild();
+process.chdir("dev");
 process.exit(
-  await runCommand("expo", [
-    "export",
-    "dev",
-    "--platform",
-    "web",
-    "--no-minify",
-    "--output-dir",
-    "build",
-  ]),
+  await runCommand("expo", ["export", "--platform", "web", "--no-minify", "--output-dir", "build"]),
 );
