@@ -1,5 +1,5 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
-import { act, renderAsync } from "@testing-library/react-native";
+import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { createFakeServices, type FakeServices } from "../../dev/fakes/createFakeServices";
@@ -55,4 +55,8 @@ export async function renderScreen<Name extends keyof RootStackParamList>(
     </RootProviders>,
   );
   return { navigation };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }

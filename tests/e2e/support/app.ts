@@ -65,6 +65,16 @@ export async function saveNote(page: Page, note: { body: string; title?: string;
   await expect(getButton(page, "More actions")).toBeVisible();
 }
 
+/** Starts on a list of memories and ends on the detail screen. */
+export async function openMemory(page: Page, rowText: string) {
+  await page
+    .getByRole("button")
+    .and(page.getByTestId("memory-row"))
+    .filter({ hasText: rowText })
+    .click();
+  await expect(getButton(page, "More actions")).toBeVisible();
+}
+
 /** The status line on a detail screen. It is absent once the memory is ready. */
 export function getMemoryStatus(page: Page) {
   return page.getByTestId("memory-status").filter({ visible: true });
