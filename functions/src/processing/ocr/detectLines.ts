@@ -5,7 +5,7 @@ import type { LineRegion, Point } from "./geometry";
 import { resizeImage, type GrayImage } from "./grayImage";
 import { loadPaddleModels } from "./paddleModels";
 
-const DETECTION_PIXEL_COUNT = 1_000_000;
+const DETECTION_PIXEL_COUNT = 600_000;
 const MAX_UPSCALE = 1.5;
 const DETECTOR_STRIDE = 32;
 const MIN_PIXEL_PROBABILITY = 0.3;
