@@ -8,6 +8,7 @@ import { ThemedIcon } from "../base/ThemedIcon";
 
 type SearchFieldProps = {
   value: string;
+  maxLength: number;
   autoFocus: boolean;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
@@ -17,6 +18,7 @@ const LABEL = "Search your memories";
 
 export function SearchField({
   value,
+  maxLength,
   autoFocus,
   onChangeText,
   onSubmit,
@@ -39,6 +41,7 @@ export function SearchField({
         placeholder={LABEL}
         placeholderTextColor={colors.mutedText}
         value={value}
+        maxLength={maxLength}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"

@@ -10,6 +10,7 @@ import { RecentSearchList } from "../../components/search/RecentSearchList";
 import { SearchField } from "../../components/search/SearchField";
 import { useRecentSearches } from "../../hooks/search/useRecentSearches";
 import { useMemorySelection } from "../../hooks/useMemorySelection";
+import { MAX_SEARCH_QUERY_LENGTH } from "../../services/search/parseQuery";
 import { spacing } from "../../theme/tokens";
 import type { RootScreenProps } from "../../types/navigation";
 import { MemoryPaneLayout } from "../memory/MemoryPaneLayout";
@@ -49,6 +50,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<"Search">): 
             />
             <SearchField
               value={text}
+              maxLength={MAX_SEARCH_QUERY_LENGTH}
               autoFocus={initialText === ""}
               onChangeText={setText}
               onSubmit={submitQuery}

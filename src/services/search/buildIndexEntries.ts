@@ -11,7 +11,7 @@ import { BOUNDARIES } from "./tokenBoundary";
 import { tokenizeText, type Token } from "./tokenizeText";
 import { joinPhraseKeys } from "./tokenKeys";
 
-type IndexedFragment = TextLocation & {
+export type IndexedFragment = TextLocation & {
   fragmentIndex: number;
   text: string;
   normalizedText: string;
@@ -26,6 +26,11 @@ export type IndexEntry = {
 
 /** Tokenising a long document yields to the event loop at this interval, to keep the UI responsive. */
 const FRAGMENTS_PER_TASK = 200;
+/**
+ * Encoded data, such as base64, has millions of distinct compounds, which would exhaust a phone's
+ * memory. Past this many terms, the rest of the text is indexed by single tokens.
+ */
+const MAX_TERM_COUNT_WITH_COMPOUNDS = 250_000;
 
 /** If `contents` has a memory more than once, its last version is used. */
 export function buildIndexEntries(contents: MemoryContent[]): Promise<IndexEntry[]> {
@@ -48,7 +53,9 @@ function addFragment(entry: IndexEntry, fragment: Fragment, fragmentIndex: numbe
   const { text, tokens, location } = fragment;
   const normalizedText = joinPhraseKeys(tokens);
   entry.fragments.push({ fragmentIndex, text, normalizedText, ...location });
-  for (const term of listTerms(tokens)) {
+  const includesCompounds =
+    entry.terms.size < MAX_TERM_COUNT_WITH_COMPOUNDS || fragmentIndex === TITLE_FRAGMENT_INDEX;
+  for (const term of listTerms(tokens, includesCompounds)) {
     const statistics = entry.terms.get(term);
     if (statistics) statistics.matchCount += 1;
     else entry.terms.set(term, { firstFragmentIndex: fragmentIndex, matchCount: 1 });

@@ -4,7 +4,7 @@ const ASCII_TOKEN_PATTERN = /^[A-Za-z0-9+#]+$/;
 // such as Indic vowel signs and Japanese voicing marks, distinguish words and are kept.
 const OPTIONAL_MARK_PATTERN =
   /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F\u0670\uFE00-\uFE0F]|\u0640/g;
-const NON_KEY_PATTERN = /[^\p{L}\p{M}\p{N}\p{So}\p{Extended_Pictographic}⁄]/gu;
+const NON_KEY_PATTERN = /[^\p{L}\p{M}\p{N}\p{So}\p{Extended_Pictographic}-]/gu;
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
 /** Characters that have a plain equivalent but no Unicode decomposition. */

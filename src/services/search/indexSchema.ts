@@ -22,7 +22,7 @@ export const SCHEMA_SQL = `
   -- The original text in short slices, from which snippets are cut.
   CREATE TABLE fragments (
     id INTEGER PRIMARY KEY,
-    normalized_offset INTEGER NOT NULL,
+    normalized_offset INTEGER NOT NULL, -- in its block's phrases.normalized_text
     page_index INTEGER,
     start_sec REAL,
     text TEXT NOT NULL
@@ -34,8 +34,12 @@ export const SCHEMA_SQL = `
   );
   CREATE VIRTUAL TABLE term_postings USING fts5vocab(terms, instance);
 
-  -- Each memory's normalised words in order; the row id is memory_key.
-  CREATE VIRTUAL TABLE phrases USING fts5(normalized_text, columnsize=0, tokenize=${TOKENIZER});
+  -- The normalised words of a block of fragments, under the first fragment's id. The text ends with
+  -- overlap_text, the start of the next block, so that a phrase can cross from one to the next.
+  CREATE VIRTUAL TABLE phrases USING fts5(
+    normalized_text, overlap_text UNINDEXED, last_fragment_id UNINDEXED,
+    columnsize=0, tokenize=${TOKENIZER}
+  );
 
   -- Candidates for spelling correction.
   CREATE TABLE words (
@@ -49,11 +53,12 @@ export const SCHEMA_SQL = `
   CREATE INDEX words_by_last_letter ON words (last_letter, length, letter_mask);
 
   CREATE TRIGGER delete_memory_text AFTER DELETE ON memories BEGIN
-    DELETE FROM phrases WHERE rowid = old.memory_key;
-    DELETE FROM fragments
-      WHERE id >= old.memory_key * ${ID_BASE} AND id < (old.memory_key + 1) * ${ID_BASE};
-    DELETE FROM terms
-      WHERE rowid >= old.memory_key * ${ID_BASE ** 2}
-        AND rowid < (old.memory_key + 1) * ${ID_BASE ** 2};
+    DELETE FROM fragments WHERE ${buildRowIdRangeSql(ID_BASE)};
+    DELETE FROM phrases WHERE ${buildRowIdRangeSql(ID_BASE)};
+    DELETE FROM terms WHERE ${buildRowIdRangeSql(ID_BASE ** 2)};
   END;
 `;
+
+function buildRowIdRangeSql(idsPerMemory: number): string {
+  return `rowid >= old.memory_key * ${idsPerMemory} AND rowid < (old.memory_key + 1) * ${idsPerMemory}`;
+}

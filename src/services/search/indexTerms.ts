@@ -12,11 +12,12 @@ const INITIAL_MARKER = "*";
 const MAX_CODE_POINT = "\u{10FFFF}";
 
 /** Returns one term per occurrence. "Wi-Fi" has "=wi", "wifi", "*w", "fi" and "*f". */
-export function listTerms(tokens: Token[]): string[] {
+export function listTerms(tokens: Token[], includesCompounds: boolean): string[] {
   const terms: string[] = [];
   tokens.forEach((token, tokenIndex) => {
     if (!token.boundary.canStartMatch) return;
-    listCompoundKeys(tokens, tokenIndex).forEach((key, keyIndex, keys) => {
+    const keys = includesCompounds ? listCompoundKeys(tokens, tokenIndex) : [token.key];
+    keys.forEach((key, keyIndex) => {
       terms.push(keyIndex === keys.length - 1 ? key : PARTIAL_MARKER + key);
     });
     const initial = token.key.charAt(0);

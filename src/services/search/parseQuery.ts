@@ -12,6 +12,8 @@ export type Clause = TextRange & { key: string; isQuoted: boolean; patterns: Pat
 
 type TokenGroup = TextRange & { tokens: Token[]; quotation: TextRange | undefined };
 
+export const MAX_SEARCH_QUERY_LENGTH = 500;
+
 // A quote mark directly after a digit means inches, and opens no phrase.
 const QUOTATION_PATTERN = /(?<!\d)["“”„«»「＂][^"“”„«»「」＂]*["“”«»」＂]/g;
 const WORD_TERMINATOR_PATTERN = /^[?!%)]/;

@@ -17,15 +17,16 @@ const POSTINGS_SQL: Record<Pattern["kind"], string> = {
   phrase: `
     WITH matches AS MATERIALIZED (
       SELECT
-        rowid * ${ID_BASE} AS first_id,
+        rowid AS first_fragment_id,
+        last_fragment_id,
         instr(normalized_text, lookups.column2) AS match_offset,
-        (octet_length(normalized_text) - octet_length(replace(normalized_text, lookups.column2, '')))
-          / octet_length(lookups.column2) AS match_count
+        ${buildPhraseCountSql("normalized_text")} - ${buildPhraseCountSql("overlap_text")}
+          AS match_count
       FROM phrases WHERE phrases MATCH lookups.column1
     )
     SELECT json_group_array(min(match_count, ${MAX_MATCH_COUNT}) + ${ID_BASE} * (
       SELECT max(id) FROM fragments
-      WHERE id >= first_id AND id < first_id + ${ID_BASE} AND normalized_offset < match_offset
+      WHERE id BETWEEN first_fragment_id AND last_fragment_id AND normalized_offset < match_offset
     ))
     FROM matches WHERE match_count > 0`,
 };
@@ -67,4 +68,9 @@ function listLookups(pattern: Pattern): Lookup[] {
   // A key has no quote mark, so it cannot end the FTS5 string.
   const { key, isPrefix } = pattern;
   return [{ pattern, parameters: isPrefix ? [`"${key}"*`, ` ${key}`] : [`"${key}"`, ` ${key} `] }];
+}
+
+function buildPhraseCountSql(column: string): string {
+  return `(octet_length(${column}) - octet_length(replace(${column}, lookups.column2, '')))
+          / octet_length(lookups.column2)`;
 }

@@ -12,6 +12,7 @@ import {
 import { findClauseMatches } from "./findClauseMatches";
 import { findMatchRanges } from "./findMatchRanges";
 import { parseQuery } from "./parseQuery";
+import { FRAGMENTS_PER_BLOCK } from "./tableWriters";
 
 describe("matching", () => {
   it("requires every word, in the title or the text", async () => {
@@ -71,6 +72,15 @@ describe("ranking", () => {
     const { hits } = await searchContents([buildNote(text, { title: "Gas" })], query);
 
     expect(hits[0].matchCount).toBe(expectedCount);
+  });
+
+  it("counts a phrase once where it crosses from one block to the next", async () => {
+    const repeatCount = FRAGMENTS_PER_BLOCK * 40;
+    const notes = buildNotes("day. Trip ".repeat(repeatCount));
+
+    const { hits } = await searchContents(notes, '"day trip"');
+
+    expect(hits[0].matchCount).toBe(repeatCount);
   });
 
   it("returns one page and the total count", async () => {

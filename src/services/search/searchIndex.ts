@@ -3,7 +3,7 @@ import type { SearchResults } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
 import { correctSpelling } from "./correctSpelling";
 import { joinSplitWord } from "./joinSplitWord";
-import { parseQuery } from "./parseQuery";
+import { MAX_SEARCH_QUERY_LENGTH, parseQuery } from "./parseQuery";
 import { rankMemories } from "./rankMemories";
 import { readHits } from "./readHits";
 import { hasPostings, readPostings } from "./readPostings";
@@ -11,7 +11,6 @@ import { hasPostings, readPostings } from "./readPostings";
 type SearchRequest = { text: string; offset: number; limit: number };
 
 export const SEARCH_PAGE_SIZE = 20;
-const MAX_SEARCH_QUERY_LENGTH = 500;
 const NO_RESULTS: SearchResults = { hits: [], totalCount: 0, correctedQuery: null };
 
 /** `memoryKeys` lists the memories to search, newest first. */

@@ -45,8 +45,7 @@ const PADDED_HOUR_PATTERN = /(?<!\d:)0\d:\d/y;
 /** The one tokeniser for indexed text, queries and highlights. */
 export function* tokenizeText(text: string): Generator<Token> {
   let previous: Token | null = null;
-  for (const match of text.matchAll(TOKEN_PATTERN)) {
-    const token = createToken(text, match);
+  for (let token = readToken(text, 0); token; token = readToken(text, token.end)) {
     if (token.key === "") continue;
     if (previous)
       token.boundary = classifyBoundary(previous, readGap(text, previous, token), token);
@@ -55,7 +54,11 @@ export function* tokenizeText(text: string): Generator<Token> {
   }
 }
 
-function createToken(text: string, match: RegExpExecArray): Token {
+/** Returns the first token at or after `offset`. */
+function readToken(text: string, offset: number): Token | null {
+  TOKEN_PATTERN.lastIndex = offset;
+  const match = TOKEN_PATTERN.exec(text);
+  if (!match) return null;
   const kind = getTokenKind(match);
   const start = match.index;
   const isPaddedHour = kind === "digits" && matchesAt(PADDED_HOUR_PATTERN, text, start);

@@ -1,38 +1,9 @@
 import type { Memory } from "../../../domain/memory";
 import { summarizeMemory } from "../../../domain/memorySummary";
-import type { SqlDatabase, SqlValue } from "../../types/storage";
+import type { SqlDatabase } from "../../types/storage";
 import type { IndexEntry } from "./buildIndexEntries";
-import { buildFragmentId, encodePosting } from "./rowIds";
 import { insertWords } from "./spellingDictionary";
-
-type TableWriter = {
-  table: string;
-  columns: string[];
-  buildRows: (entry: IndexEntry, memoryKey: number) => SqlValue[][];
-};
-
-const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
-
-const TABLE_WRITERS: TableWriter[] = [
-  {
-    table: "memories",
-    columns: ["memory_key", "id", "summary"],
-    buildRows: ({ summary }, memoryKey) => [[memoryKey, summary.id, JSON.stringify(summary)]],
-  },
-  {
-    table: "fragments",
-    columns: ["id", "normalized_offset", "page_index", "start_sec", "text"],
-    buildRows: buildFragmentRows,
-  },
-  { table: "terms", columns: ["rowid", "term_list"], buildRows: buildTermRows },
-  {
-    table: "phrases",
-    columns: ["rowid", "normalized_text"],
-    buildRows: ({ fragments }, memoryKey) => [
-      [memoryKey, `${fragments.map((fragment) => fragment.normalizedText).join("")} `],
-    ],
-  },
-];
+import { TABLE_WRITERS } from "./tableWriters";
 
 /** Replaces the entries in one transaction, with the same number of calls for any batch size. */
 export async function writeEntries(database: SqlDatabase, entries: IndexEntry[]): Promise<void> {
@@ -83,26 +54,4 @@ async function runInTransaction(database: SqlDatabase, write: () => Promise<void
     await Promise.allSettled([database.executeScript("ROLLBACK")]);
     throw error;
   }
-}
-
-function buildFragmentRows({ fragments }: IndexEntry, memoryKey: number): SqlValue[][] {
-  let nextOffset = 0;
-  return fragments.map(({ fragmentIndex, normalizedText, pageIndex, startSec, text }) => {
-    const offset = nextOffset;
-    // SQLite's instr() counts code points.
-    nextOffset += normalizedText.replace(SURROGATE_PAIR_PATTERN, " ").length;
-    // SQLite's text functions stop at a NUL character.
-    const storedText = text.replaceAll("\0", " ");
-    return [buildFragmentId(memoryKey, fragmentIndex), offset, pageIndex, startSec, storedText];
-  });
-}
-
-function buildTermRows({ terms }: IndexEntry, memoryKey: number): SqlValue[][] {
-  const termLists = new Map<number, string>();
-  terms.forEach(({ firstFragmentIndex, matchCount }, term) => {
-    const posting = encodePosting({ memoryKey, fragmentIndex: firstFragmentIndex, matchCount });
-    termLists.set(posting, `${termLists.get(posting) ?? ""} ${term}`);
-  });
-  // FTS5 writes a new segment whenever a row id is lower than the previous one.
-  return [...termLists].sort(([first], [second]) => first - second);
 }
