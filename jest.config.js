@@ -26,7 +26,10 @@ function buildProject(platform) {
         pattern,
         [
           "babel-jest",
-          { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "metro", platform } },
+          {
+            configFile: require.resolve("./tests/component/babel.config.js"),
+            caller: { name: "metro", bundler: "metro", platform },
+          },
         ],
       ]),
     ),
