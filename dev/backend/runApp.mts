@@ -3,6 +3,7 @@ import { LOOPBACK_HOST, MAIL_INBOX_URL, METRO_PORT } from "../addresses";
 import { createDevFunctionServices } from "../functions/createDevFunctionServices";
 import { seedTestAccount } from "../seed/seedTestAccount";
 import { TEST_LOGIN } from "../seed/testLogin";
+import { relayAuthMail } from "./authMailRelay";
 import { requireFreePorts } from "./checkPrerequisites";
 import { copySqliteBuild } from "./copySqliteBuild";
 import { runCommand } from "./runCommand";
@@ -18,7 +19,9 @@ console.log(`
   Ctrl-C stops everything.
 `);
 
-seedTestAccount(createDevFunctionServices().firestore).then(
+const services = createDevFunctionServices();
+relayAuthMail(services.getMailer()).catch(console.error);
+seedTestAccount(services.firestore).then(
   () => console.log("The test account's sample memories are ready."),
   (error: unknown) => console.error("Seeding the test account failed:", error),
 );
