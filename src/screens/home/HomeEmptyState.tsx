@@ -25,6 +25,15 @@ export function HomeEmptyState({ query, area, onClearArea }: HomeEmptyStateProps
   if (query.isPending || (isOnline && !hasCompletedFirstPull)) {
     return <LoadingState message="Fetching your memories" />;
   }
+  if (!hasCompletedFirstPull) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Waiting for a connection"
+        message="Anything you saved on another device will appear once you're online."
+      />
+    );
+  }
   if (area) {
     const { icon, label } = AREA_APPEARANCE[area];
     return (
