@@ -47,11 +47,8 @@ async function deleteAndWaitForTrigger(memory) {
   await expect.poll(() => readMemoryData(memory.id)).toHaveProperty("purgeStatus");
 }
 
-async function purgeAfter(duration) {
-  const clock = vi
-    .spyOn(Date, "now")
-    .mockReturnValue(new Date().getTime() + milliseconds(duration));
-  await purgeExpiredData(functionServices).finally(() => clock.mockRestore());
+function purgeAfter(duration) {
+  return purgeExpiredData(functionServices, Date.now() + milliseconds(duration));
 }
 
 describe("deleting a memory", () => {

@@ -54,7 +54,7 @@ async function createFixture(pageCount: number) {
     .mockReset()
     .mockImplementation(writeTitleChunk);
   const deliverTask = (retryCount = 0, taskId = TASK_ID) =>
-    processMemory(functionServices, { key, taskId, retryCount });
+    processMemory(functionServices, { key, taskId, retryCount, deliveredAt: Date.now() });
   return { key, memory, extractUnit, embedMemory, deliverTask };
 }
 

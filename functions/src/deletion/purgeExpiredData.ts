@@ -27,7 +27,10 @@ const EXPIRING_COLLECTIONS = [
 ];
 
 /** A step or item that fails is logged and left for the next run; the others continue. */
-export async function purgeExpiredData(services: FunctionServices): Promise<void> {
+export async function purgeExpiredData(
+  services: FunctionServices,
+  now = Date.now(),
+): Promise<void> {
   const steps = {
     purgeDeletedMemories,
     failStuckMemories,
@@ -35,7 +38,9 @@ export async function purgeExpiredData(services: FunctionServices): Promise<void
     deleteAbandonedUploads,
   };
   for (const [stepName, runStep] of Object.entries(steps)) {
-    await runStep(services).catch((error) => logger.error(`purge step=${stepName} failed`, error));
+    await runStep(services, now).catch((error) =>
+      logger.error(`purge step=${stepName} failed`, error),
+    );
   }
 }
 
@@ -49,38 +54,33 @@ function purgeDeletedMemories(services: FunctionServices): Promise<void> {
 }
 
 /** Fails the memories whose task was lost. One that a run still holds the lease on is left alone. */
-function failStuckMemories(services: FunctionServices): Promise<void> {
+function failStuckMemories(services: FunctionServices, now: number): Promise<void> {
   const stuckMemories = services.firestore
     .collection(COLLECTIONS.memories)
     .where("status", "==", "processing")
-    .where(
-      "serverUpdatedAt",
-      "<",
-      Timestamp.fromMillis(Date.now() - PROCESSING_TIMEOUT_SEC * 1000),
-    );
+    .where("serverUpdatedAt", "<", Timestamp.fromMillis(now - PROCESSING_TIMEOUT_SEC * 1000));
   return handleEachResult(stuckMemories, (memory) =>
     // Stands in for the task's last delivery, which records the failure and does no work.
     processMemory(services, {
       key: getMemoryKey(memory),
       taskId: randomUUID(),
       retryCount: MAX_ATTEMPT_COUNT,
+      deliveredAt: now,
     }),
   );
 }
 
-async function deleteExpiredDocuments({ firestore }: FunctionServices): Promise<void> {
+async function deleteExpiredDocuments({ firestore }: FunctionServices, now: number): Promise<void> {
   for (const collectionName of EXPIRING_COLLECTIONS) {
-    await deleteQueryResults(
-      firestore.collection(collectionName).where("expiresAt", "<=", Date.now()),
-    );
+    await deleteQueryResults(firestore.collection(collectionName).where("expiresAt", "<=", now));
   }
 }
 
 /** Checks each upload once: it is kept if a memory of the same user lists it by then. */
-function deleteAbandonedUploads(services: FunctionServices): Promise<void> {
+function deleteAbandonedUploads(services: FunctionServices, now: number): Promise<void> {
   const uncheckedUploads = services.firestore
     .collection(COLLECTIONS.mediaFiles)
-    .where("abandonmentCheckAt", "<=", Date.now());
+    .where("abandonmentCheckAt", "<=", now);
   return handleEachResult(uncheckedUploads, async (upload) => {
     const { id: fileId, userId, memoryId } = mediaFileSchema.parse(upload.data());
     const memory = await getMemoryReference(services.firestore, memoryId).get();

@@ -51,7 +51,8 @@ export function createProcessingFunctions(services: FunctionServices): Record<st
         rateLimits: { maxConcurrentDispatches: MAX_PROCESSING_INSTANCE_COUNT },
         retryConfig: { maxAttempts: MAX_ATTEMPT_COUNT + 1, minBackoffSeconds: 2 },
       },
-      ({ data, id, retryCount }) => processMemory(services, { key: data, taskId: id, retryCount }),
+      ({ data, id, retryCount }) =>
+        processMemory(services, { key: data, taskId: id, retryCount, deliveredAt: Date.now() }),
     ),
   };
 }

@@ -13,6 +13,7 @@ import {
   startProcessingRun,
   type ProcessingOutcome,
   type ProcessingRun,
+  type TaskDelivery,
 } from "./processingRun";
 import { readMemoryText } from "./textParts";
 
@@ -22,14 +23,13 @@ import { readMemoryText } from "./textParts";
  */
 export const MAX_ATTEMPT_COUNT = 3;
 
-export type TaskDelivery = { key: MemoryKey; taskId: string; retryCount: number };
-
 /** Takes a memory from `processing` to `ready` or `failed`. Rejects to request another delivery. */
 export async function processMemory(
   services: FunctionServices,
-  { key, taskId, retryCount }: TaskDelivery,
+  delivery: TaskDelivery,
 ): Promise<void> {
-  const run = await startProcessingRun(services.firestore, key, taskId);
+  const { key, retryCount } = delivery;
+  const run = await startProcessingRun(services.firestore, delivery);
   if (!run) return;
   try {
     let isFinished = false;
@@ -52,7 +52,7 @@ export async function processMemory(
   }
 }
 
-export function buildInterruptedOutcome(memory: Memory): ProcessingOutcome {
+function buildInterruptedOutcome(memory: Memory): ProcessingOutcome {
   return {
     status: "failed",
     errorMessage: "Something went wrong on our side. Everything you saved is safe, so try again.",

@@ -1,12 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { limitAsync } from "es-toolkit";
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
-} from "firebase-admin/firestore";
+import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import type { Memory } from "../../../domain/memory";
@@ -14,6 +9,13 @@ import { readLiveMemory, updateMemory, type MemoryKey } from "../memoryDocuments
 
 /** The longest timeout that a task queue function can have. */
 export const PROCESSING_TIMEOUT_SEC = 1_800;
+
+export type TaskDelivery = {
+  key: MemoryKey;
+  taskId: string;
+  retryCount: number;
+  deliveredAt: number;
+};
 
 export type ProcessingOutcome = Pick<Memory, "status" | "errorMessage" | "failedStep">;
 
@@ -38,18 +40,13 @@ export function getLeaseReference(firestore: Firestore, key: MemoryKey): Documen
   return firestore.collection(COLLECTIONS.checkpoints).doc(`${key.userId}:${key.memoryId}:lease`);
 }
 
-export function isLeaseActive(lease: DocumentSnapshot): boolean {
-  return lease.exists && lease.get("expiresAt") > Date.now();
-}
-
 /**
  * Returns null if the memory needs no processing, or if another task holds its lease: that task
  * continues until it has processed the latest revision. A task keeps the lease between deliveries.
  */
 export async function startProcessingRun(
   firestore: Firestore,
-  key: MemoryKey,
-  taskId: string,
+  { key, taskId, deliveredAt }: TaskDelivery,
 ): Promise<ProcessingRun | null> {
   const leaseReference = getLeaseReference(firestore, key);
   const runId = randomUUID();
@@ -57,8 +54,8 @@ export async function startProcessingRun(
     const memory = await readLiveMemory(firestore, transaction, key);
     if (memory?.status !== "processing") return false;
     const lease = await transaction.get(leaseReference);
-    if (isLeaseActive(lease) && lease.get("taskId") !== taskId) return false;
-    const expiresAt = Date.now() + PROCESSING_TIMEOUT_SEC * 1000;
+    if (lease.get("expiresAt") > deliveredAt && lease.get("taskId") !== taskId) return false;
+    const expiresAt = deliveredAt + PROCESSING_TIMEOUT_SEC * 1000;
     transaction.set(leaseReference, { ...key, taskId, runId, expiresAt });
     return true;
   });
