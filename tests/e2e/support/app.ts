@@ -43,7 +43,7 @@ export async function signIn(page: Page, credentials) {
 }
 
 export async function openTab(page: Page, name: "Home" | "Ask" | "Tasks" | "Settings") {
-  await page.getByRole("tab", { name }).click();
+  await page.getByRole("tab", { name, exact: true }).click();
 }
 
 export async function goBack(page: Page) {
