@@ -5,13 +5,16 @@ import { parseMagicLinkCode } from "../../domain/account";
 type MagicLinkState = {
   /** The code of an opened link, held until the app has loaded and is unlocked. */
   pendingCode: string | null;
-  status: "idle" | "redeeming" | "redeemed";
+  isRedeeming: boolean;
+  /** True once a signed-in user has renewed their sign-in with a link. The server checks its age. */
+  isReauthenticated: boolean;
   errorMessage: string | null;
 };
 
 export const useMagicLinkStore = create<MagicLinkState>(() => ({
   pendingCode: null,
-  status: "idle",
+  isRedeeming: false,
+  isReauthenticated: false,
   errorMessage: null,
 }));
 
@@ -22,5 +25,5 @@ export function receiveMagicLink(url: string): void {
 }
 
 export function clearRedemptionResult(): void {
-  useMagicLinkStore.setState({ status: "idle", errorMessage: null });
+  useMagicLinkStore.setState({ isReauthenticated: false, errorMessage: null });
 }

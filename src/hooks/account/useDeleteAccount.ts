@@ -1,6 +1,4 @@
-import { useEffect } from "react";
-
-import { clearRedemptionResult, useMagicLinkStore } from "../../stores/magicLinkStore";
+import { clearRedemptionResult } from "../../stores/magicLinkStore";
 import { useServices } from "../useServices";
 import { useAccount } from "./useAccount";
 import { useFormMutation, type FormMutation } from "./useFormMutation";
@@ -9,21 +7,12 @@ import { useReportUnexpectedError } from "./useReportUnexpectedError";
 /** `password` is null when a magic link has renewed the sign-in. */
 type DeletionInput = { confirmation: string; password: string | null };
 
-type AccountDeletion = {
-  deletion: FormMutation<DeletionInput>;
-  /** True once a magic link has been redeemed while this hook is mounted. */
-  isLinkRedeemed: boolean;
-};
-
-export function useDeleteAccount(): AccountDeletion {
+export function useDeleteAccount(): FormMutation<DeletionInput> {
   const { authGateway, functionsClient } = useServices();
   const { signOut } = useAccount();
   const reportUnexpectedError = useReportUnexpectedError();
-  const isLinkRedeemed = useMagicLinkStore((state) => state.status === "redeemed");
 
-  useEffect(clearRedemptionResult, []);
-
-  const deletion = useFormMutation(async ({ confirmation, password }: DeletionInput) => {
+  return useFormMutation(async ({ confirmation, password }: DeletionInput) => {
     if (password !== null) await authGateway.reauthenticate(password);
     try {
       await functionsClient.callFunction("deleteAccount", { confirmation });
@@ -35,6 +24,4 @@ export function useDeleteAccount(): AccountDeletion {
     }
     await signOut({ wasAccountDeleted: true });
   });
-
-  return { deletion, isLinkRedeemed };
 }

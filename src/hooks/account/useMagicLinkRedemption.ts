@@ -16,7 +16,7 @@ export function useMagicLinkRedemption(): void {
   const services = useServices();
   const showError = useShowError();
   const reportUnexpectedError = useReportUnexpectedError();
-  const { pendingCode } = useMagicLinkStore();
+  const pendingCode = useMagicLinkStore((state) => state.pendingCode);
   const authStatus = useAuthStore((state) => state.status);
   const isLocked = useAppLockStore((state) => state.isLocked);
   const canRedeem = (authStatus === "signedIn" || authStatus === "signedOut") && !isLocked;
@@ -24,11 +24,12 @@ export function useMagicLinkRedemption(): void {
   const redeemCode = useEffectEvent(async (code: string): Promise<void> => {
     useMagicLinkStore.setState({ pendingCode: null });
     // A second tap on the same link must not report it as used.
-    if (useMagicLinkStore.getState().status === "redeeming") return;
-    useMagicLinkStore.setState({ status: "redeeming", errorMessage: null });
+    if (useMagicLinkStore.getState().isRedeeming) return;
+    useMagicLinkStore.setState({ isRedeeming: true, errorMessage: null });
+    const isSignedIn = authStatus === "signedIn";
     try {
       const { wasPasswordReplaced } = await signInWithMagicLink(services, code);
-      useMagicLinkStore.setState({ status: "redeemed" });
+      useMagicLinkStore.setState({ isReauthenticated: isSignedIn });
       if (!wasPasswordReplaced) return;
       offerPasswordReset(services.authGateway).catch((error: unknown) =>
         showError(error, "The e-mail couldn't be sent. Try again from Settings."),
@@ -36,9 +37,10 @@ export function useMagicLinkRedemption(): void {
     } catch (error) {
       reportUnexpectedError(error);
       const message = getUserMessage(error, "That link didn't work. Ask for a new one.");
-      const isSignedIn = authStatus === "signedIn";
-      useMagicLinkStore.setState({ status: "idle", errorMessage: isSignedIn ? null : message });
       if (isSignedIn) showToast(message);
+      else useMagicLinkStore.setState({ errorMessage: message });
+    } finally {
+      useMagicLinkStore.setState({ isRedeeming: false });
     }
   });
 

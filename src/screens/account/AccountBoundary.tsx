@@ -15,6 +15,7 @@ import {
   type SessionManager,
 } from "../../services/account/createSessionManager";
 import { createQueryClient } from "../../services/queryClient";
+import { setAppLocked, useAppLockStore } from "../../stores/appLockStore";
 import { setAuthState, useAuthStore } from "../../stores/authStore";
 import type { AuthUser } from "../../types/accountServices";
 import { AppLockOverlay } from "./AppLockOverlay";
@@ -37,6 +38,8 @@ export function AccountBoundary(): ReactNode {
     <ErrorBoundary
       FallbackComponent={CrashView}
       onError={(error) => services.errorReporter.reportError(error)}
+      // Nothing locks the app while CrashView is shown, so a restart locks it as a launch does.
+      onReset={() => setAppLocked(useAppLockStore.getState().isEnabled)}
     >
       <QueryClientProvider client={queryClient}>
         <AuthSwitch sessionManager={sessionManager} />

@@ -21,6 +21,7 @@ import { useAccount } from "../../hooks/account/useAccount";
 import { useDeleteAccount } from "../../hooks/account/useDeleteAccount";
 import { useSendEmailedLink, type EmailedLink } from "../../hooks/account/useSendEmailedLink";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useMagicLinkStore } from "../../stores/magicLinkStore";
 import type { RootScreenProps } from "../../types/navigation";
 import { CheckEmailPanel } from "./CheckEmailPanel";
 
@@ -52,7 +53,8 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<"DeleteAccou
 function DeletionForm(): ReactNode {
   const { user } = useAccount();
   const isOnline = useIsOnline();
-  const { deletion, isLinkRedeemed } = useDeleteAccount();
+  const deletion = useDeleteAccount();
+  const isLinkRedeemed = useMagicLinkStore((state) => state.isReauthenticated);
   const linkRequest = useSendEmailedLink();
   const link: EmailedLink = { kind: "magicLink", email: user.email };
   const usesPassword = user.hasPassword && !isLinkRedeemed;

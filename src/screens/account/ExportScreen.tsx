@@ -32,7 +32,8 @@ export function ExportScreen({ navigation }: RootScreenProps<"Export">): ReactNo
             and your tasks and questions as JSON.
           </ThemedText>
           <ThemedText color="mutedText">
-            The file has no password, so keep it somewhere private.
+            Files that aren&apos;t on this device are downloaded first. The ZIP has no password, so
+            keep it somewhere private.
           </ThemedText>
         </TopicCard>
         <ExportActions {...controls} />

@@ -56,7 +56,8 @@ export function ReminderEmailsSwitch(): ReactNode {
 }
 
 function getDescription(isEmailVerified: boolean, isOnline: boolean): string {
-  if (!isEmailVerified) return "For when no device can show a reminder. Confirm your address first.";
+  if (!isEmailVerified)
+    return "For when no device can show a reminder. Confirm your address first.";
   return isOnline
     ? "E-mails you a reminder when none of your devices can show it."
     : "You need a connection to see or change this.";

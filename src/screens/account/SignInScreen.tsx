@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { BackHandler } from "react-native";
 
 import { SignedOutLayout } from "../../components/account/SignedOutLayout";
 import { ActionButton } from "../../components/base/ActionButton";
@@ -14,6 +15,15 @@ export function SignInScreen(props: SignInScreenProps): ReactNode {
   const notice = useSignInNotice(props);
   const [email, setEmail] = useState(props.expiredEmail ?? "");
   const [sentLink, setSentLink] = useState<EmailedLink | null>(null);
+
+  useEffect(() => {
+    if (!sentLink) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setSentLink(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [sentLink]);
 
   function showSentLink(link: EmailedLink): void {
     setEmail(link.email);
@@ -39,10 +49,10 @@ function useSignInNotice({
   expiredEmail,
   wasAccountDeleted,
 }: SignInScreenProps): NoticeBannerProps | null {
-  const { status, errorMessage } = useMagicLinkStore();
+  const { isRedeeming, errorMessage } = useMagicLinkStore();
   useEffect(() => clearRedemptionResult, []);
 
-  if (status === "redeeming") return { icon: "hourglass-outline", message: "Signing you in…" };
+  if (isRedeeming) return { icon: "hourglass-outline", message: "Signing you in…" };
   if (errorMessage) return { variant: "error", message: errorMessage };
   if (wasAccountDeleted) {
     return { icon: "checkmark-circle-outline", message: "Your account has been deleted." };
