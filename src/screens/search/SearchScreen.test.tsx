@@ -1,14 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { delay } from "es-toolkit";
 
+import { buildMemory } from "../../../dev/fakes/buildMemory";
+import { buildNoteText } from "../../../domain/memoryText";
 import {
   createTestSession,
+  pressButton,
   renderScreen,
   setWindowWidth,
 } from "../../../tests/component/renderScreen";
 
 async function renderSearch(query?: string) {
   const session = await createTestSession();
+  session.services.networkMonitor.setOnline(false);
   const { memories } = session.library;
   await memories.createNote({
     id: "m1",
@@ -25,10 +29,6 @@ function typeQuery(query: string) {
   fireEvent.changeText(screen.getByRole("searchbox"), query);
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 it("lists highlighted results with their count while the user types", async () => {
   await renderSearch();
 
@@ -36,6 +36,26 @@ it("lists highlighted results with their count while the user types", async () =
 
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
   expect(screen.getByTestId("highlight")).toHaveTextContent("Passport");
+});
+
+it("loads the next page at the end of the list", async () => {
+  const { memoryIndex } = (await renderSearch("receipt")).library;
+  const receipts = Array.from({ length: 21 }, (_, index) => ({
+    memory: buildMemory({ id: `r${index}`, title: `Shop ${index}`, createdAt: index }),
+    memoryText: buildNoteText("receipt"),
+  }));
+  await act(() => memoryIndex.upsertMemories(receipts));
+  await screen.findByText("21 results");
+
+  fireEvent.scroll(screen.getByTestId("search-results"), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 1_900 },
+      contentSize: { width: 400, height: 2_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+  expect(await screen.findByText("Shop 0")).toBeOnTheScreen();
 });
 
 it("names a corrected query and opens the result with it", async () => {

@@ -24,7 +24,7 @@ export type IndexEntry = {
   terms: Map<string, { firstFragmentIndex: number; matchCount: number }>;
 };
 
-/** Tokenising a long document yields to the event loop at this interval, to keep the UI responsive. */
+/** Tokenising yields to the event loop at this interval, to keep the UI responsive. */
 const FRAGMENTS_PER_TASK = 200;
 /**
  * Encoded data, such as base64, has millions of distinct compounds, which would exhaust a phone's
@@ -33,20 +33,21 @@ const FRAGMENTS_PER_TASK = 200;
 const MAX_TERM_COUNT_WITH_COMPOUNDS = 250_000;
 
 /** If `contents` has a memory more than once, its last version is used. */
-export function buildIndexEntries(contents: MemoryContent[]): Promise<IndexEntry[]> {
-  const contentsById = new Map(contents.map((content) => [content.memory.id, content]));
-  return Promise.all([...contentsById.values()].map(buildIndexEntry));
-}
-
-async function buildIndexEntry({ memory, memoryText }: MemoryContent): Promise<IndexEntry> {
-  const summary = summarizeMemory(memory, memoryText.text);
-  const entry: IndexEntry = { summary, fragments: [], terms: new Map() };
-  for (const fragment of splitIntoFragments(memoryText)) {
-    addFragment(entry, fragment, entry.fragments.length);
-    if (entry.fragments.length % FRAGMENTS_PER_TASK === 0) await delay(0);
+export async function buildIndexEntries(contents: MemoryContent[]): Promise<IndexEntry[]> {
+  const entries = new Map<string, IndexEntry>();
+  let fragmentCount = 0;
+  for (const { memory, memoryText } of contents) {
+    const summary = summarizeMemory(memory, memoryText.text);
+    const entry: IndexEntry = { summary, fragments: [], terms: new Map() };
+    for (const fragment of splitIntoFragments(memoryText)) {
+      addFragment(entry, fragment, entry.fragments.length);
+      fragmentCount += 1;
+      if (fragmentCount % FRAGMENTS_PER_TASK === 0) await delay(0);
+    }
+    addFragment(entry, buildTitleFragment(memory), TITLE_FRAGMENT_INDEX);
+    entries.set(memory.id, entry);
   }
-  addFragment(entry, buildTitleFragment(memory), TITLE_FRAGMENT_INDEX);
-  return entry;
+  return [...entries.values()];
 }
 
 function addFragment(entry: IndexEntry, fragment: Fragment, fragmentIndex: number): void {

@@ -15,10 +15,11 @@ export type SnippetSource = {
 };
 
 /** Measured from the first highlight. */
-export const SNIPPET_LENGTH = 120;
+export const SNIPPET_LENGTH = 100;
 /** Short enough that the first highlight starts on a phone's first line. */
 const MAX_LEADING_LENGTH = 30;
 const ELLIPSIS = "…";
+const SENTENCE_BOUNDARY_PATTERN = /[.?!]\s+|\n\s*/;
 const LAYOUT_WHITESPACE_PATTERN = /[ \t-\r]{2,}|[\t-\r]/g;
 
 /** Returns the part of the fragment that shows most clauses, or null if it has no match. */
@@ -53,11 +54,13 @@ function listVisibleMatches(matches: ClauseMatch[], { start }: TextRange): Claus
   return matches.filter((match) => match.start >= start && match.end <= start + SNIPPET_LENGTH);
 }
 
+/** Prefers the start of a sentence or line, then the start of a word. */
 function findSnippetStart(text: string, matchStart: number): number {
   if (matchStart <= MAX_LEADING_LENGTH) return 0;
   const earliestStart = sliceText(text, matchStart - MAX_LEADING_LENGTH).length;
-  const whitespace = /\s+/.exec(text.slice(earliestStart, matchStart));
-  return earliestStart + (whitespace ? whitespace.index + whitespace[0].length : 0);
+  const leadingText = text.slice(earliestStart, matchStart);
+  const boundary = SENTENCE_BOUNDARY_PATTERN.exec(leadingText) ?? /\s+/.exec(leadingText);
+  return earliestStart + (boundary ? boundary.index + boundary[0].length : 0);
 }
 
 function findSnippetEnd(text: string, firstMatch: TextRange): number {

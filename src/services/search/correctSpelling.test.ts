@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { expect, it } from "vitest";
 
 import {
@@ -38,6 +39,20 @@ it.each([
   const results = await searchContents(buildNotes("car order QZ730215"), query);
 
   expect(results).toMatchObject({ correctedQuery: null, totalCount: 0 });
+});
+
+it.each(["milk", "dentist", "vaccinations"])("corrects one edit anywhere in %s", async (word) => {
+  const index = await openTestIndex(buildNotes(word));
+  const queries = range(word.length - 1).flatMap((offset) => {
+    const [head, tail] = [word.slice(0, offset), word.slice(offset)];
+    return [`x${tail}`, `x${tail.slice(1)}`, tail[1] + tail[0] + tail.slice(2)].map(
+      (text) => head + text,
+    );
+  });
+
+  const results = await Promise.all(queries.map((query) => runSearch(index, query)));
+
+  expect(queries.filter((_, queryIndex) => results[queryIndex].totalCount === 0)).toEqual([]);
 });
 
 it("prefers the spelling in most memories", async () => {

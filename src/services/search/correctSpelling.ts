@@ -1,10 +1,16 @@
-import { maxBy, partition, range } from "es-toolkit";
+import { maxBy, partition } from "es-toolkit";
 
 import type { SqlDatabase } from "../../types/storage";
 import { parseQuery, type Clause } from "./parseQuery";
 import { filterMatchingKeys } from "./rankMemories";
 import { hasPostings, readPostings, type ClausePostings } from "./readPostings";
-import { findNearCompletions, findNearWords, isDictionaryWord } from "./spellingDictionary";
+import {
+  findNearCompletions,
+  findNearWords,
+  findWordPairs,
+  isDictionaryWord,
+  MIN_WORD_LENGTH,
+} from "./spellingDictionary";
 
 type Correction = { text: string; memoryKeys: number[] };
 
@@ -16,13 +22,12 @@ type SpellingSource = {
 
 const MAX_CORRECTED_WORD_COUNT = 4;
 const MAX_SPELLING_COUNT = 50;
-const MIN_SPLIT_WORD_LENGTH = 3;
 const PLAIN_WORD_PATTERN = /^[\p{L}\p{M}'’]+$/u;
 
 /** Most likely mistake first. Short words have too many neighbours for the looser sources. */
 const SPELLING_SOURCES: SpellingSource[] = [
   { minKeyLength: 4, findSpellings: (database, key) => findNearWords(database, key, 1) },
-  { minKeyLength: 2 * MIN_SPLIT_WORD_LENGTH, findSpellings: async (_, key) => listSplits(key) },
+  { minKeyLength: 2 * MIN_WORD_LENGTH, findSpellings: findWordPairs },
   { minKeyLength: 8, findSpellings: (database, key) => findNearWords(database, key, 2) },
   { minKeyLength: 6, findSpellings: findNearCompletions, requiresPrefix: true },
 ];
@@ -86,11 +91,4 @@ async function selectCommonestSpelling(
     }))
     .filter((correction) => correction.memoryKeys.length > 0);
   return maxBy(corrections, (correction) => correction.memoryKeys.length);
-}
-
-/** Returns `key` with a space at each offset that leaves two words. */
-function listSplits(key: string): string[] {
-  return range(MIN_SPLIT_WORD_LENGTH, key.length - MIN_SPLIT_WORD_LENGTH + 1).map(
-    (offset) => `${key.slice(0, offset)} ${key.slice(offset)}`,
-  );
 }

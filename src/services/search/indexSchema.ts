@@ -43,14 +43,13 @@ export const SCHEMA_SQL = `
 
   -- Candidates for spelling correction.
   CREATE TABLE words (
-    first_letter TEXT NOT NULL,
-    last_letter TEXT NOT NULL,
     length INTEGER NOT NULL,
     word TEXT NOT NULL,
+    reversed_word TEXT NOT NULL,
     letter_mask INTEGER NOT NULL,
-    PRIMARY KEY (first_letter, length, word)
+    PRIMARY KEY (length, word)
   ) WITHOUT ROWID;
-  CREATE INDEX words_by_last_letter ON words (last_letter, length, letter_mask);
+  CREATE INDEX words_by_suffix ON words (length, reversed_word, letter_mask);
 
   CREATE TRIGGER delete_memory_text AFTER DELETE ON memories BEGIN
     DELETE FROM fragments WHERE ${buildRowIdRangeSql(ID_BASE)};

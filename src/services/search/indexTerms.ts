@@ -9,7 +9,7 @@ export type TermRange = [firstTerm: string, lastTerm: string];
 const PARTIAL_MARKER = "=";
 /** Marks a first letter, which spares a query's first keystroke the widest prefix scan. */
 const INITIAL_MARKER = "*";
-const MAX_CODE_POINT = "\u{10FFFF}";
+export const MAX_CODE_POINT = "\u{10FFFF}";
 
 /** Returns one term per occurrence. "Wi-Fi" has "=wi", "wifi", "*w", "fi" and "*f". */
 export function listTerms(tokens: Token[], includesCompounds: boolean): string[] {

@@ -18,7 +18,7 @@ export const MAX_SEARCH_QUERY_LENGTH = 500;
 const QUOTATION_PATTERN = /(?<!\d)["“”„«»「＂][^"“”„«»「」＂]*["“”«»」＂]/g;
 const WORD_TERMINATOR_PATTERN = /^[?!%)]/;
 // "check-up" and "500mg" are also written with a space; references and addresses are not.
-const SPACEABLE_COMPOUND_PATTERN = /^(?:\p{L}+(?:-\p{L}+)+|[\d.,:]+\p{L}+)$/u;
+const SPACEABLE_COMPOUND_PATTERN = /^(?:\p{L}+(?:[-\u2010-\u2013_/&]\p{L}+)+|[\d.,:]+\p{L}{2,})$/u;
 
 /** Every clause must match. The query has no operators; a quote mark with no partner is ignored. */
 export function parseQuery(query: string): Clause[] {

@@ -7,6 +7,7 @@ import type { SqlDatabase } from "../../types/storage";
 import { buildSnippet, SNIPPET_LENGTH } from "./buildSnippet";
 import { findClauseMatches, mergeRanges } from "./findClauseMatches";
 import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./rowIds";
+import { selectJsonArray } from "./selectJsonArray";
 import type { Clause } from "./parseQuery";
 import type { RankedMemory } from "./rankMemories";
 
@@ -17,9 +18,8 @@ type HitRow = TextLocation & {
   followingText: string;
 };
 
-// One JSON value for the page costs less to transfer than a value for each row and column.
-const HITS_SQL = `
-  SELECT json_group_array(json_object(
+const HIT_ROW_SQL = `
+  json_object(
     'summary', json(summary),
     'pageIndex', page_index,
     'startSec', start_sec,
@@ -31,8 +31,11 @@ const HITS_SQL = `
         WHERE id > fragment.id AND id < memory_key * ${ID_BASE} + ${TITLE_FRAGMENT_INDEX} LIMIT ?3
       )
     )
-  )) AS hitRows
-  FROM json_each(?1) AS fragment_ids
+  )`;
+
+// CROSS JOIN keeps the order of the ids.
+const HIT_TABLES_SQL = `
+  json_each(?1) AS fragment_ids
   CROSS JOIN fragments AS fragment ON fragment.id = fragment_ids.value
   CROSS JOIN memories ON memory_key = fragment.id / ${ID_BASE}`;
 
@@ -47,12 +50,11 @@ export async function readHits(
 ): Promise<SearchHit[]> {
   // A phrase that starts at the end of a fragment continues in the following ones.
   const followingLength = SNIPPET_LENGTH + Math.max(...clauses.map(({ key }) => key.length));
-  const [result] = await database.executeQuery<{ hitRows: string }>(HITS_SQL, [
+  const rows = await selectJsonArray<HitRow>(database, HIT_ROW_SQL, HIT_TABLES_SQL, [
     JSON.stringify(memories.map((memory) => memory.snippetFragmentId)),
     followingLength,
     Math.floor(followingLength / SHORT_FRAGMENT_LENGTH),
   ]);
-  const rows: HitRow[] = result ? JSON.parse(result.hitRows) : [];
   invariant(
     rows.length === memories.length,
     `The index is corrupt: expected ${memories.length} fragments, found ${rows.length}`,

@@ -3,6 +3,7 @@ import type { MemoryStatus } from "../../../domain/memory";
 import type { MemorySummary } from "../../../domain/memorySummary";
 import type { MemoryListQuery } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
+import { selectJsonArray } from "./selectJsonArray";
 
 type SummaryRow = { summary: string };
 
@@ -24,16 +25,10 @@ export async function listSummaries(
 }
 
 /** Returns the key of every memory in `area`, newest first. */
-export async function listMemoryKeys(
-  database: SqlDatabase,
-  area: LifeArea | null,
-): Promise<number[]> {
-  const [row] = await database.executeQuery<{ memoryKeys: string }>(
-    `SELECT json_group_array(memory_key) AS memoryKeys
-     FROM (${buildNewestFirstSql("memory_key", area)})`,
-    [area],
-  );
-  return row ? JSON.parse(row.memoryKeys) : [];
+export function listMemoryKeys(database: SqlDatabase, area: LifeArea | null): Promise<number[]> {
+  return selectJsonArray(database, "memory_key", `(${buildNewestFirstSql("memory_key", area)})`, [
+    area,
+  ]);
 }
 
 export async function readSummary(
