@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { useThemeColors, type ColorToken } from "../../theme/colors";
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "../../theme/tokens";
+import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "../../theme/tokens";
 import { ThemedIcon } from "../base/ThemedIcon";
 import { ThemedText } from "../base/ThemedText";
 import { TouchTarget } from "../base/TouchTarget";
@@ -39,12 +39,12 @@ export function SwitchRow({ value, disabled, onChange, ...textProps }: SwitchRow
       accessibilityHint={textProps.description}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      // Unlike a TouchTarget it is not dimmed when disabled: the description gives the reason.
+      // Not a TouchTarget, which would also dim the description that says why it is disabled.
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <RowText {...textProps} />
-      <View aria-hidden style={styles.switch}>
-        <Switch value={value} disabled={disabled} color={colors.link} />
+      <View aria-hidden style={[styles.switch, disabled && styles.disabled]}>
+        <Switch value={value} color={colors.link} />
       </View>
     </Pressable>
   );
@@ -64,6 +64,7 @@ function RowText({ label, description, labelColor }: RowTextProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: MIN_TOUCH_TARGET },
   pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
   switch: { pointerEvents: "none" },
 });

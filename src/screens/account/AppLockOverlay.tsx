@@ -30,7 +30,7 @@ export function AppLockOverlay({ children }: { children: ReactNode }): ReactNode
           <ScreenLayout>
             <EmptyState
               title="Tuckaway is locked"
-              message="Use your face, fingerprint or passcode to open it."
+              message="Use your face, fingerprint or passcode."
             >
               <ActionButton
                 icon="lock-open-outline"

@@ -9,13 +9,11 @@ import {
   passwordSchema,
 } from "../../../domain/account";
 import { PasswordField } from "../../components/account/PasswordField";
+import { SettingsLayout } from "../../components/account/SettingsLayout";
 import { TopicCard } from "../../components/account/TopicCard";
 import { ActionButton } from "../../components/base/ActionButton";
-import { FormScrollView } from "../../components/base/FormScrollView";
 import { FormTextField } from "../../components/base/FormTextField";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
-import { ScreenHeader } from "../../components/base/ScreenHeader";
-import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { ThemedText } from "../../components/base/ThemedText";
 import { useAccount } from "../../hooks/account/useAccount";
 import { useDeleteAccount } from "../../hooks/account/useDeleteAccount";
@@ -28,24 +26,21 @@ import { CheckEmailPanel } from "./CheckEmailPanel";
 export function DeleteAccountScreen({ navigation }: RootScreenProps<"DeleteAccount">): ReactNode {
   const { user } = useAccount();
   return (
-    <ScreenLayout>
-      <ScreenHeader title="Delete account" onBack={navigation.goBack} />
-      <FormScrollView>
-        <TopicCard icon="warning-outline" title="This can't be undone">
-          <ThemedText color="mutedText">
-            Every memory, recording, file, task and question in {user.email} will be deleted, from
-            our servers and from your devices.
-          </ThemedText>
-          <ActionButton
-            variant="secondary"
-            icon="download-outline"
-            label="Export a copy first"
-            onPress={() => navigation.navigate("Export")}
-          />
-        </TopicCard>
-        <DeletionForm />
-      </FormScrollView>
-    </ScreenLayout>
+    <SettingsLayout title="Delete account" onBack={navigation.goBack}>
+      <TopicCard icon="warning-outline" title="This can't be undone">
+        <ThemedText color="mutedText">
+          Every memory, recording, file, task and question in {user.email} will be deleted, from our
+          servers and from your devices.
+        </ThemedText>
+        <ActionButton
+          variant="secondary"
+          icon="download-outline"
+          label="Export a copy first"
+          onPress={() => navigation.navigate("Export")}
+        />
+      </TopicCard>
+      <DeletionForm />
+    </SettingsLayout>
   );
 }
 

@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 
 import { ExportProgressBar, MissingMediaNotice } from "../../components/account/ExportStatus";
+import { SettingsLayout } from "../../components/account/SettingsLayout";
 import { TopicCard } from "../../components/account/TopicCard";
 import { ActionButton } from "../../components/base/ActionButton";
-import { FormScrollView } from "../../components/base/FormScrollView";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
-import { ScreenHeader } from "../../components/base/ScreenHeader";
-import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { ThemedText } from "../../components/base/ThemedText";
 import { useExport, type ExportControls } from "../../hooks/account/useExport";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
@@ -23,22 +21,19 @@ export function ExportScreen({ navigation }: RootScreenProps<"Export">): ReactNo
     cancelLabel: "Keep going",
   });
   return (
-    <ScreenLayout>
-      <ScreenHeader title="Export everything" onBack={navigation.goBack} />
-      <FormScrollView>
-        <TopicCard icon="archive-outline" title="One ZIP file, yours to keep">
-          <ThemedText color="mutedText">
-            It holds each memory as a Markdown file, your original recordings, photos and documents,
-            and your tasks and questions as JSON.
-          </ThemedText>
-          <ThemedText color="mutedText">
-            Files that aren&apos;t on this device are downloaded first. The ZIP has no password, so
-            keep it somewhere private.
-          </ThemedText>
-        </TopicCard>
-        <ExportActions {...controls} />
-      </FormScrollView>
-    </ScreenLayout>
+    <SettingsLayout title="Export everything" onBack={navigation.goBack}>
+      <TopicCard icon="archive-outline" title="One ZIP file, yours to keep">
+        <ThemedText color="mutedText">
+          It holds each memory as a Markdown file, your original recordings, photos and documents,
+          and your tasks and questions as JSON.
+        </ThemedText>
+        <ThemedText color="mutedText">
+          Files that aren&apos;t on this device are downloaded first. The ZIP has no password, so
+          keep it somewhere private.
+        </ThemedText>
+      </TopicCard>
+      <ExportActions {...controls} />
+    </SettingsLayout>
   );
 }
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 
+import { SettingsLayout } from "../../components/account/SettingsLayout";
 import { TopicCard } from "../../components/account/TopicCard";
-import { FormScrollView } from "../../components/base/FormScrollView";
-import { ScreenHeader } from "../../components/base/ScreenHeader";
-import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { ThemedText } from "../../components/base/ThemedText";
 import type { IconName } from "../../theme/appearance";
 import type { RootScreenProps } from "../../types/navigation";
@@ -22,7 +20,7 @@ const PRIVACY_TOPICS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: "sparkles-outline",
     title: "How it's read",
-    text: "Recordings, pictures, documents and questions are handled by software on Tuckaway's own servers, and aren't used to train it. Searches never leave this device.",
+    text: "Recordings, pictures, documents and questions are handled by software that we run ourselves on Google Cloud, and aren't used to train it. Searches never leave this device.",
   },
   {
     icon: "mail-outline",
@@ -43,15 +41,12 @@ const PRIVACY_TOPICS: { icon: IconName; title: string; text: string }[] = [
 
 export function PrivacyScreen({ navigation }: RootScreenProps<"Privacy">): ReactNode {
   return (
-    <ScreenLayout>
-      <ScreenHeader title="Privacy" onBack={navigation.goBack} />
-      <FormScrollView>
-        {PRIVACY_TOPICS.map(({ icon, title, text }) => (
-          <TopicCard key={title} icon={icon} title={title}>
-            <ThemedText color="mutedText">{text}</ThemedText>
-          </TopicCard>
-        ))}
-      </FormScrollView>
-    </ScreenLayout>
+    <SettingsLayout title="Privacy" onBack={navigation.goBack}>
+      {PRIVACY_TOPICS.map(({ icon, title, text }) => (
+        <TopicCard key={title} icon={icon} title={title}>
+          <ThemedText color="mutedText">{text}</ThemedText>
+        </TopicCard>
+      ))}
+    </SettingsLayout>
   );
 }

@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { SettingsLayout } from "../../components/account/SettingsLayout";
 import { ActionRow } from "../../components/account/SettingsRows";
 import { TopicCard } from "../../components/account/TopicCard";
-import { FormScrollView } from "../../components/base/FormScrollView";
-import { ScreenHeader } from "../../components/base/ScreenHeader";
-import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { ThemedText } from "../../components/base/ThemedText";
 import { useServices } from "../../hooks/useServices";
-import { MAX_CONTENT_WIDTH } from "../../theme/tokens";
 import type { TabScreenProps } from "../../types/navigation";
 import { NotificationPermissionRow } from "../tasks/NotificationPermissionRow";
 import { AccountCard } from "./AccountCard";
@@ -18,46 +15,40 @@ import { ReminderEmailsSwitch } from "./ReminderEmailsSwitch";
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): ReactNode {
   const { appVersion } = useServices();
   return (
-    <ScreenLayout hasTabBar>
-      <View style={styles.header}>
-        <ScreenHeader title="Settings" />
-      </View>
-      <FormScrollView>
-        <AccountCard />
-        <TopicCard icon="notifications-outline" title="Reminders">
-          <NotificationPermissionRow />
-          <ReminderEmailsSwitch />
-        </TopicCard>
-        <TopicCard icon="lock-closed-outline" title="Security">
-          <AppLockSwitch />
-        </TopicCard>
-        <TopicCard icon="file-tray-full-outline" title="Your data">
-          <ActionRow
-            label="Export everything"
-            description="Your memories, files, tasks and questions in one ZIP."
-            onPress={() => navigation.navigate("Export")}
-          />
-          <ActionRow
-            label="Privacy"
-            description="What Tuckaway keeps, and who can see it."
-            onPress={() => navigation.navigate("Privacy")}
-          />
-          <ActionRow
-            label="Delete account and all data"
-            labelColor="danger"
-            description="Removes everything for good."
-            onPress={() => navigation.navigate("DeleteAccount")}
-          />
-        </TopicCard>
-        <ThemedText variant="metadata" color="mutedText" style={styles.version}>
-          Tuckaway {appVersion}
-        </ThemedText>
-      </FormScrollView>
-    </ScreenLayout>
+    <SettingsLayout title="Settings">
+      <AccountCard />
+      <TopicCard icon="notifications-outline" title="Reminders">
+        <NotificationPermissionRow />
+        <ReminderEmailsSwitch />
+      </TopicCard>
+      <TopicCard icon="lock-closed-outline" title="Security">
+        <AppLockSwitch />
+      </TopicCard>
+      <TopicCard icon="file-tray-full-outline" title="Your data">
+        <ActionRow
+          label="Export everything"
+          description="Your memories, files, tasks and questions in one ZIP."
+          onPress={() => navigation.navigate("Export")}
+        />
+        <ActionRow
+          label="Privacy"
+          description="What Tuckaway keeps, and who can see it."
+          onPress={() => navigation.navigate("Privacy")}
+        />
+        <ActionRow
+          label="Delete account and all data"
+          labelColor="danger"
+          description="Removes everything for good."
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </TopicCard>
+      <ThemedText variant="metadata" color="mutedText" style={styles.version}>
+        Tuckaway {appVersion}
+      </ThemedText>
+    </SettingsLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   version: { textAlign: "center" },
 });
