@@ -8,7 +8,7 @@ const MAX_LEVEL_COUNT = 80;
 const MIN_DISPLAYED_DECIBELS = -55;
 // Below any room's noise. Android delivers this, without pausing, while a call has the microphone.
 const MAX_NO_SIGNAL_DECIBELS = -120;
-const NO_SIGNAL_TIMEOUT_MS = 3_000;
+const NO_SIGNAL_TIMEOUT_SEC = 3;
 
 export type RecordingPhase =
   | "starting"
@@ -33,7 +33,8 @@ export type RecordingState = {
   elapsedSec: number;
   /** Recent input levels from 0 to 1, oldest first, one for each STATUS_INTERVAL_MS. */
   levels: number[];
-  noSignalDurationMs: number;
+  /** The `elapsedSec` at which the microphone last delivered a signal. */
+  lastSignalSec: number;
   canRecordInBackground: boolean;
 };
 
@@ -42,7 +43,7 @@ export const INITIAL_RECORDING_STATE: RecordingState = {
   stopReason: null,
   elapsedSec: 0,
   levels: Array<number>(MAX_LEVEL_COUNT).fill(0),
-  noSignalDurationMs: 0,
+  lastSignalSec: 0,
   canRecordInBackground: true,
 };
 
@@ -50,21 +51,22 @@ export function isActivePhase(phase: RecordingPhase): boolean {
   return phase === "recording" || phase === "paused" || phase === "interrupted";
 }
 
-export function hasLostSignal({ phase, noSignalDurationMs }: RecordingState): boolean {
-  return phase === "recording" && noSignalDurationMs >= NO_SIGNAL_TIMEOUT_MS;
+export function hasLostSignal({ phase, elapsedSec, lastSignalSec }: RecordingState): boolean {
+  return phase === "recording" && elapsedSec - lastSignalSec >= NO_SIGNAL_TIMEOUT_SEC;
 }
 
 export function applyRecorderStatus(state: RecordingState, status: RecorderStatus): RecordingState {
   if (!status.isRecording) {
     return state.phase === "recording" ? { ...state, phase: "interrupted" } : state;
   }
+  const elapsedSec = Math.max(state.elapsedSec, status.durationSec);
   const level = clamp(1 - status.levelDecibels / MIN_DISPLAYED_DECIBELS, 0, 1);
   const hasSignal = status.levelDecibels > MAX_NO_SIGNAL_DECIBELS;
   return {
     ...state,
     phase: "recording",
-    elapsedSec: Math.max(state.elapsedSec, status.durationSec),
+    elapsedSec,
     levels: [...state.levels.slice(1), level],
-    noSignalDurationMs: hasSignal ? 0 : state.noSignalDurationMs + STATUS_INTERVAL_MS,
+    lastSignalSec: hasSignal ? elapsedSec : state.lastSignalSec,
   };
 }

@@ -19,8 +19,18 @@ export function countFrames({ start, end }: FrameRange): number {
   return end - start;
 }
 
+export function getMidpoint({ start, end }: FrameRange): number {
+  return Math.floor((start + end) / 2);
+}
+
 /** Returns the 16-bit samples of `range` scaled to the interval [-1, 1]. */
 export function readFrames(samples: Int16Array, { start, end }: FrameRange): Float32Array {
   const rangeSamples = samples.subarray(start * FRAME_SAMPLE_COUNT, end * FRAME_SAMPLE_COUNT);
   return new Float32Array(rangeSamples).map((sample) => sample / 32_768);
+}
+
+export function computeEnergy(samples: Int16Array | Float32Array): number {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) energy += (samples[index] ?? 0) ** 2;
+  return energy;
 }

@@ -5,6 +5,8 @@ import { UserFacingError } from "../../../../domain/errors";
 import { countFrames, FRAME_SAMPLE_COUNT, SAMPLE_RATE, type FrameRange } from "./audioFormat";
 
 const DECODE_TIMEOUT_MS = 5 * 60_000;
+// Removes rumble, mains hum and handling noise, to which the recogniser is sensitive.
+const HIGH_PASS_HZ = 120;
 const FRAME_SIZE_BYTES = FRAME_SAMPLE_COUNT * Int16Array.BYTES_PER_ELEMENT;
 
 // The file comes from a client. The allow-lists exclude playlists and other formats that make
@@ -42,7 +44,7 @@ async function* runDecoder(audioPath: string, startSample: number): AsyncGenerat
   const { default: ffmpeg } = await import("@ffmpeg-installer/ffmpeg");
   // atrim counts decoded samples. Seeking with -ss would trust container timestamps, which can have
   // gaps, and so drop or repeat audio between segments.
-  const filter = `aresample=${SAMPLE_RATE},atrim=start_sample=${startSample}`;
+  const filter = `aresample=${SAMPLE_RATE},highpass=f=${HIGH_PASS_HZ},atrim=start_sample=${startSample}`;
   const outputArguments = ["-map", "0:a:0", "-af", filter, "-ac", "1", "-f", "s16le", "pipe:1"];
   const decoder = spawn(ffmpeg.path, [...INPUT_ARGUMENTS, "-i", audioPath, ...outputArguments], {
     stdio: ["ignore", "pipe", "ignore"],
@@ -51,16 +53,20 @@ async function* runDecoder(audioPath: string, startSample: number): AsyncGenerat
   });
   await once(decoder, "spawn");
   const exit = once(decoder, "exit");
+  let outputSizeBytes = 0;
   try {
-    yield* decoder.stdout;
+    for await (const chunk of decoder.stdout) {
+      outputSizeBytes += chunk.length;
+      yield chunk;
+    }
     await exit;
   } finally {
     decoder.kill("SIGKILL");
   }
   if (decoder.signalCode) throw new Error(`ffmpeg ended with signal=${decoder.signalCode}`);
-  if (decoder.exitCode !== 0) {
+  if (decoder.exitCode !== 0 || outputSizeBytes === 0) {
     throw new UserFacingError(
-      `ffmpeg ended with exitCode=${decoder.exitCode}`,
+      `ffmpeg ended with exitCode=${decoder.exitCode}, outputSizeBytes=${outputSizeBytes}`,
       "This recording is damaged, so it couldn't be transcribed. The audio is still saved.",
     );
   }

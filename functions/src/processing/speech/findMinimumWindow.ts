@@ -2,12 +2,12 @@ import { sum } from "es-toolkit";
 
 import type { FrameRange } from "./audioFormat";
 
-/** Returns the centre index of the `windowLength` consecutive values in `range` with the least sum. */
+/** Returns the range of the `windowLength` consecutive values in `range` with the least sum. */
 export function findMinimumWindow(
   values: number[],
   range: FrameRange,
   windowLength: number,
-): number {
+): FrameRange {
   let minimumSum = Infinity;
   let minimumStart = range.start;
   for (let start = range.start; start + windowLength <= range.end; start++) {
@@ -17,5 +17,5 @@ export function findMinimumWindow(
       minimumStart = start;
     }
   }
-  return minimumStart + Math.floor(windowLength / 2);
+  return { start: minimumStart, end: minimumStart + windowLength };
 }

@@ -1,4 +1,4 @@
-import { convertSecondsToFrames, countFrames, type FrameRange } from "./audioFormat";
+import { convertSecondsToFrames, countFrames, getMidpoint, type FrameRange } from "./audioFormat";
 import { findMinimumWindow } from "./findMinimumWindow";
 
 const SPEECH_START_PROBABILITY = 0.5;
@@ -7,8 +7,10 @@ const MIN_SPEECH_FRAME_COUNT = convertSecondsToFrames(0.2);
 // The recogniser tends to stop at a long pause and to repeat itself on long input.
 const MAX_PAUSE_FRAME_COUNT = convertSecondsToFrames(1);
 const MAX_UTTERANCE_FRAME_COUNT = convertSecondsToFrames(20);
+// At most half of MAX_PAUSE_FRAME_COUNT, so that padded utterances never overlap.
 const PADDING_FRAME_COUNT = convertSecondsToFrames(0.4);
-const SPLIT_PAUSE_FRAME_COUNT = convertSecondsToFrames(0.8);
+const LONG_PAUSE_FRAME_COUNT = convertSecondsToFrames(0.8);
+const SHORT_PAUSE_FRAME_COUNT = convertSecondsToFrames(0.15);
 
 /** Returns the runs of speech in `range`. Two thresholds keep a brief dip from ending a run. */
 export function findSpeechRuns(probabilities: number[], range: FrameRange): FrameRange[] {
@@ -28,21 +30,11 @@ export function findSpeechRuns(probabilities: number[], range: FrameRange): Fram
 /** Returns disjoint ranges that cover all speech, each short enough to recognise in one pass. */
 export function findUtterances(probabilities: number[]): FrameRange[] {
   const runs = findSpeechRuns(probabilities, { start: 0, end: probabilities.length });
-  const ranges = mergeAcrossShortPauses(runs).filter(
-    (range) => countFrames(range) >= MIN_SPEECH_FRAME_COUNT,
-  );
-  return ranges
-    .map(({ start, end }, index) => ({
-      start: Math.max(
-        start - PADDING_FRAME_COUNT,
-        0,
-        Math.floor(((ranges[index - 1]?.end ?? -1e9) + start) / 2),
-      ),
-      end: Math.min(
-        end + PADDING_FRAME_COUNT,
-        probabilities.length,
-        Math.floor(((ranges[index + 1]?.start ?? 1e9) + end) / 2),
-      ),
+  return mergeAcrossShortPauses(runs)
+    .filter((range) => countFrames(range) >= MIN_SPEECH_FRAME_COUNT)
+    .map(({ start, end }) => ({
+      start: Math.max(start - PADDING_FRAME_COUNT, 0),
+      end: Math.min(end + PADDING_FRAME_COUNT, probabilities.length),
     }))
     .flatMap((range) => splitToMaxLength(probabilities, range));
 }
@@ -51,12 +43,12 @@ export function findUtterances(probabilities: number[]): FrameRange[] {
 export function splitAtPause(probabilities: number[], range: FrameRange): FrameRange[] {
   const margin = Math.floor(countFrames(range) / 5);
   const searchRange = { start: range.start + margin, end: range.end - margin };
-  const cut = findMinimumWindow(probabilities, searchRange, SPLIT_PAUSE_FRAME_COUNT);
-  const half = SPLIT_PAUSE_FRAME_COUNT >> 1;
-  const fine = findMinimumWindow(probabilities, { start: cut - half, end: cut + half }, 5);
+  // The long window prefers the end of a sentence; the short one finds the gap within it.
+  const pause = findMinimumWindow(probabilities, searchRange, LONG_PAUSE_FRAME_COUNT);
+  const cut = getMidpoint(findMinimumWindow(probabilities, pause, SHORT_PAUSE_FRAME_COUNT));
   return [
-    { start: range.start, end: fine },
-    { start: fine, end: range.end },
+    { start: range.start, end: cut },
+    { start: cut, end: range.end },
   ];
 }
 

@@ -17,6 +17,9 @@ export function openModelSession(
   return InferenceSession.create(installedPath, {
     intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
+    // Input lengths vary, so memory kept for reuse only adds to the peak.
+    enableCpuMemArena: false,
+    enableMemPattern: false,
     extra: {
       session: {
         // Lets constant folding dequantise weights once, at load, instead of on every run.
@@ -31,4 +34,10 @@ export function getOutput(outputs: InferenceSession.ReturnType, name: string): T
   const tensor = outputs[name];
   if (!tensor) throw new Error(`model has no output with name=${name}`);
   return tensor;
+}
+
+export function getOutputValues(outputs: InferenceSession.ReturnType, name: string): Float32Array {
+  const { data, type } = getOutput(outputs, name);
+  if (!(data instanceof Float32Array)) throw new Error(`output name=${name} has type=${type}`);
+  return data;
 }

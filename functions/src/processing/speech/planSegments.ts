@@ -1,6 +1,6 @@
 import { UserFacingError } from "../../../../domain/errors";
 import { MAX_RECORDING_DURATION_SEC } from "../../../../domain/limits";
-import { convertSecondsToFrames, type FrameRange } from "./audioFormat";
+import { computeEnergy, convertSecondsToFrames, getMidpoint, type FrameRange } from "./audioFormat";
 import { findMinimumWindow } from "./findMinimumWindow";
 
 const MAX_SEGMENT_FRAME_COUNT = convertSecondsToFrames(10 * 60);
@@ -17,7 +17,7 @@ export async function planSegments(frames: AsyncIterable<Int16Array>): Promise<F
   while (energies.length - start > MAX_SEGMENT_FRAME_COUNT) {
     const maxEnd = start + MAX_SEGMENT_FRAME_COUNT;
     const searchRange = { start: maxEnd - CUT_SEARCH_FRAME_COUNT, end: maxEnd };
-    const end = findMinimumWindow(energies, searchRange, CUT_PAUSE_FRAME_COUNT);
+    const end = getMidpoint(findMinimumWindow(energies, searchRange, CUT_PAUSE_FRAME_COUNT));
     segments.push({ start, end });
     start = end;
   }
@@ -27,7 +27,7 @@ export async function planSegments(frames: AsyncIterable<Int16Array>): Promise<F
 async function measureFrameEnergies(frames: AsyncIterable<Int16Array>): Promise<number[]> {
   const energies: number[] = [];
   for await (const frame of frames) {
-    energies.push(frame.reduce((energy, sample) => energy + sample * sample, 0));
+    energies.push(computeEnergy(frame));
     if (energies.length > convertSecondsToFrames(MAX_DURATION_SEC)) {
       throw new UserFacingError(
         `decoded audio exceeds MAX_DURATION_SEC=${MAX_DURATION_SEC}`,

@@ -1,55 +1,58 @@
-import { convertSecondsToFrames, countFrames, readFrames, type FrameRange } from "./audioFormat";
-import { splitAtPause } from "./findUtterances";
+import { sumBy } from "es-toolkit";
+
+import {
+  convertFramesToSeconds,
+  convertSecondsToFrames,
+  countFrames,
+  readFrames,
+  SAMPLE_RATE,
+  type FrameRange,
+} from "./audioFormat";
+import { findSpeechRuns, splitAtPause } from "./findUtterances";
 import type { SpeechRecognizer } from "./speechRecognizer";
 
+// Speech has about 15 characters a second. Half of that means that the model skipped a part.
+const MIN_CHARACTERS_PER_SECOND = 7;
 const MIN_SPLIT_FRAME_COUNT = convertSecondsToFrames(4);
-const RETRY_PADDING_SAMPLE_COUNT = 4_000;
+const RETRY_LEAD_FRAME_COUNT = convertSecondsToFrames(0.1);
+const RETRY_PADDING_SAMPLE_COUNT = SAMPLE_RATE / 2;
 
 /** A segment's samples and the probability of speech in each of its frames. */
-export type SegmentAudio = { samples: Int16Array; probabilities: number[] };
+type SegmentAudio = { samples: Int16Array; probabilities: number[] };
 
 /** `text` is empty where the speech could not be recognised. */
 export type RecognizedRange = FrameRange & { text: string };
 
-/** Recognises `range`. An empty result is retried in two halves, or with padding if it is short. */
+/** Recognises `range`. A missing result is retried in two parts, or realigned if it is short. */
 export async function transcribeUtterance(
   recognizer: Pick<SpeechRecognizer, "recognizeSpeech">,
   audio: SegmentAudio,
   range: FrameRange,
 ): Promise<RecognizedRange[]> {
-  const samples = normalizeLevel(readFrames(audio.samples, range));
-  const text = await recognizer.recognizeSpeech(padWithSilence(samples, 0, 0));
-  if (text !== "") return [{ ...range, text }];
+  const runs = findSpeechRuns(audio.probabilities, range);
+  const [firstRun] = runs;
+  if (!firstRun) return [];
+  const text = await recognizer.recognizeSpeech(readFrames(audio.samples, range));
+
   if (countFrames(range) < MIN_SPLIT_FRAME_COUNT) {
-    return [
-      {
-        ...range,
-        text: await recognizer.recognizeSpeech(
-          padWithSilence(samples, 0, RETRY_PADDING_SAMPLE_COUNT),
-        ),
-      },
-    ];
+    if (text !== "") return [{ ...range, text }];
+    // The model tends to return nothing for input that is very short or that starts with silence.
+    const start = Math.max(range.start, firstRun.start - RETRY_LEAD_FRAME_COUNT);
+    const samples = appendSilence(readFrames(audio.samples, { ...range, start }));
+    return [{ ...range, text: await recognizer.recognizeSpeech(samples) }];
   }
-  const results: RecognizedRange[] = [];
-  for (const part of splitAtPause(audio.probabilities, range)) {
-    results.push(...(await transcribeUtterance(recognizer, audio, part)));
+
+  const speechSec = convertFramesToSeconds(sumBy(runs, countFrames));
+  if (text.length >= speechSec * MIN_CHARACTERS_PER_SECOND) return [{ ...range, text }];
+  const parts: RecognizedRange[] = [];
+  for (const partRange of splitAtPause(audio.probabilities, range)) {
+    parts.push(...(await transcribeUtterance(recognizer, audio, partRange)));
   }
-  return results;
+  return sumBy(parts, (part) => part.text.length) > text.length ? parts : [{ ...range, text }];
 }
 
-function normalizeLevel(samples: Float32Array): Float32Array {
-  const target = 0;
-  if (!target) return samples;
-  const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
-  return samples.map((sample) => (sample * target) / rms);
-}
-
-function padWithSilence(
-  samples: Float32Array,
-  leadingCount: number,
-  trailingCount: number,
-): Float32Array {
-  const paddedSamples = new Float32Array(leadingCount + samples.length + trailingCount);
-  paddedSamples.set(samples, leadingCount);
+function appendSilence(samples: Float32Array): Float32Array {
+  const paddedSamples = new Float32Array(samples.length + RETRY_PADDING_SAMPLE_COUNT);
+  paddedSamples.set(samples);
   return paddedSamples;
 }
