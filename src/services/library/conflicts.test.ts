@@ -1,6 +1,7 @@
 import { addWeeks, addYears } from "date-fns";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 
+import { NetworkError } from "../../../domain/errors";
 import { MAX_NOTE_BODY_LENGTH } from "../../../domain/limits";
 import { ALL_MEMORIES, openDevicePair, waitUntil } from "../../../tests/support/libraryDevice";
 
@@ -70,6 +71,25 @@ it("merges two edits to one body", async () => {
 
   await phone.waitForText(id, "Oat milk\nEggs\nBread");
   await tablet.waitForText(id, "Oat milk\nEggs\nBread");
+});
+
+it("does not apply a change twice when its response was lost", async () => {
+  const { phone, tablet, id, reconnectTablet } = await openPartitionedDevices();
+  await tablet.editMemory(id, { body: { base: BODY, edited: "Milk\nEggs\nBred" } });
+  const { runTransaction } = tablet.remoteDatabase;
+  vi.spyOn(tablet.remoteDatabase, "subscribeToPage").mockReturnValue(() => {});
+  vi.spyOn(tablet.remoteDatabase, "runTransaction").mockImplementationOnce(async (...request) => {
+    await runTransaction(...request);
+    tablet.setOnline(false);
+    throw new NetworkError("response lost");
+  });
+  tablet.setOnline(true);
+  await phone.waitForText(id, "Milk\nEggs\nBred");
+  await phone.editMemory(id, { body: { base: "Milk\nEggs\nBred", edited: "Milk\nEggs\nBread" } });
+
+  await reconnectTablet();
+
+  expect(await tablet.getText(id)).toBe("Milk\nEggs\nBread");
 });
 
 it("keeps a change that arrived while the editor was open", async () => {

@@ -14,6 +14,7 @@ type LineEdits = {
  * appears in both versions, `current` first.
  */
 export function mergeText(base: string, current: string, edited: string): string {
+  if (edited === base) return current;
   if (current === base || current === edited) return edited;
   const baseLines = base.split("\n");
   const currentEdits = listLineEdits(baseLines, current.split("\n"));
