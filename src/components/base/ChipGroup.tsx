@@ -15,6 +15,6 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  group: { gap: spacing.xs },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

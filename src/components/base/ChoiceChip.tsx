@@ -1,43 +1,47 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "react-native-paper";
 
 import type { IconName } from "../../theme/appearance";
 import { useThemeColors } from "../../theme/colors";
-import { MIN_TOUCH_TARGET, radii, typography } from "../../theme/tokens";
+import { radii, spacing } from "../../theme/tokens";
 import { ThemedIcon } from "./ThemedIcon";
+import { TouchTarget } from "./TouchTarget";
 
 type ChoiceChipProps = { label: string; icon?: IconName; isSelected: boolean; onPress: () => void };
 
-const BORDER_WIDTH = 1;
-
+/** The chip is smaller than a touch target, so a TouchTarget around it is the control. */
 export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps): ReactNode {
   const colors = useThemeColors();
+  const chipColors = isSelected
+    ? { backgroundColor: colors.selected, borderColor: colors.link }
+    : { backgroundColor: colors.tile, borderColor: colors.tile };
   return (
-    <Chip
-      selected={isSelected}
-      showSelectedCheck={false}
-      icon={
-        icon &&
-        (() => <ThemedIcon name={icon} size={17} color={isSelected ? "text" : "mutedText"} />)
-      }
+    <TouchTarget
+      aria-label={label}
+      aria-selected={isSelected}
+      style={styles.target}
       onPress={onPress}
-      textStyle={[styles.label, { color: colors.text }]}
-      style={[
-        styles.chip,
-        isSelected
-          ? { backgroundColor: colors.selected, borderColor: colors.link }
-          : { backgroundColor: colors.tile, borderColor: colors.tile },
-      ]}
     >
-      {label}
-    </Chip>
+      <View aria-hidden style={styles.content}>
+        <Chip
+          accessibilityRole="none"
+          icon={
+            icon &&
+            (() => <ThemedIcon name={icon} size={17} color={isSelected ? "text" : "mutedText"} />)
+          }
+          textStyle={{ color: colors.text }}
+          style={[styles.chip, chipColors]}
+        >
+          {label}
+        </Chip>
+      </View>
+    </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radii.pill, borderWidth: BORDER_WIDTH },
-  label: {
-    marginVertical: (MIN_TOUCH_TARGET - typography.secondary.lineHeight) / 2 - BORDER_WIDTH,
-  },
+  target: { justifyContent: "center", paddingVertical: spacing.xs },
+  content: { pointerEvents: "none" },
+  chip: { padding: 2, borderRadius: radii.pill, borderWidth: 1 },
 });

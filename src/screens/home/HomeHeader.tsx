@@ -55,8 +55,8 @@ export function HomeHeader({ area, onChangeArea }: HomeHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
-  column: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.xs },
+  column: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   searchRow: { flexDirection: "row", gap: spacing.sm },
   searchBar: {
     flex: 1,

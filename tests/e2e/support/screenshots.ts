@@ -22,5 +22,5 @@ export async function saveScreenshot(page: Page, name: string) {
     if (frame.equals(previousFrame)) break;
   }
   await mkdir("screenshots", { recursive: true });
-  await sharp(frame).png({ palette: true, effort: 4 }).toFile(`screenshots/${name}.png`);
+  await sharp(frame).png({ palette: true, dither: 0, effort: 4 }).toFile(`screenshots/${name}.png`);
 }
