@@ -1,5 +1,5 @@
 import { applyCorrection } from "./applyCorrection";
-import type { Correction, TextRange, TextSection, TextSpan } from "./textSection";
+import type { Correction, TextRange, TextSection } from "./textSection";
 
 const SECTION_SEPARATOR = "\n\n";
 
@@ -55,19 +55,20 @@ export function locateOffset(memoryText: MemoryText, offset: number): TextLocati
   return { pageIndex: section.pageIndex, startSec: span?.startSec ?? section.startSec };
 }
 
-/** Returns the spans of `section` that overlap `range`, a range in the memory's text. */
-export function findSpansInRange(section: PositionedSection, range: TextRange): TextSpan[] {
-  return section.spans.filter(
-    (span) => section.start + span.start < range.end && section.start + span.end > range.start,
-  );
-}
-
 /** Returns the occurrence of `passage.quote` nearest to `passage.start`, or null if there is none. */
 export function resolvePassage(text: string, { start, quote }: Passage): TextRange | null {
   if (quote === "") return null;
   const [nearestStart] = [text.lastIndexOf(quote, start), text.indexOf(quote, start)]
-    .filter((index) => index !== -1)
+    .filter(
+      (index) =>
+        index !== -1 && !splitsNumber(text, index) && !splitsNumber(text, index + quote.length),
+    )
     .sort((first, second) => Math.abs(first - start) - Math.abs(second - start));
   if (nearestStart === undefined) return null;
   return { start: nearestStart, end: nearestStart + quote.length };
+}
+
+/** A quote that ends in "40" must not be marked inside "400". */
+function splitsNumber(text: string, offset: number): boolean {
+  return offset > 0 && /^\d[.,]?\d/.test(text.slice(offset - 1, offset + 2));
 }
