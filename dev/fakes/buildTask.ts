@@ -1,0 +1,23 @@
+import type { Task } from "../../domain/task";
+
+/** Returns an open task without a date, with `fields` in place of the defaults. */
+export function buildTask(fields: Partial<Task> = {}): Task {
+  return {
+    id: "task-1",
+    userId: "user-1",
+    createdAt: 0,
+    updatedAt: 0,
+    deletedAt: null,
+    memoryId: null,
+    title: "Call the plumber",
+    note: null,
+    area: "none",
+    dueAt: null,
+    remindOffsetMin: null,
+    reminderId: null,
+    snoozedUntil: null,
+    done: false,
+    doneAt: null,
+    ...fields,
+  };
+}
