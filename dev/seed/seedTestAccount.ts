@@ -11,24 +11,15 @@ import { createTask, setTaskDone } from "../../src/services/tasks/taskActions";
 import type { Library } from "../../src/types/library";
 import type { FileStore } from "../../src/types/storage";
 import { createNodeLibraryServices } from "../backend/createNodeLibraryServices";
-import { signUpClient } from "../backend/emulatorClient";
+import { signUpClient, type Credentials } from "../backend/emulatorClient";
 import { SAMPLE_MEMORIES, type SampleMemory } from "./sampleCollection";
 import { TEST_LOGIN } from "./testLogin";
 
-/** Saves the samples through the app's own library, and waits for the real pipeline to finish. */
-export async function seedTestAccount(adminFirestore: Firestore): Promise<void> {
-  const client = await signUpClient(TEST_LOGIN);
-  const services = createNodeLibraryServices(client);
-  const library = await openLibrary(services, client.user.uid);
-  const samples = SAMPLE_MEMORIES.map((sample) => ({ ...sample, id: randomUUID() }));
+type IdentifiedSample = SampleMemory & { id: string };
 
-  for (const sample of samples) {
-    await saveMemory(library, services.fileStore, sample);
-    await saveTasks(library, sample);
-  }
-  await waitUntilProcessed(library);
-  await library.close();
-  await client.close();
+export async function seedTestAccount(adminFirestore: Firestore): Promise<void> {
+  const samples = SAMPLE_MEMORIES.map((sample) => ({ ...sample, id: randomUUID() }));
+  await createAccountWithSamples(TEST_LOGIN, samples);
 
   // A memory is dated when it is saved, so the samples are moved into the past afterwards.
   for (const { id, ageMinutes } of samples) {
@@ -42,10 +33,27 @@ export async function seedTestAccount(adminFirestore: Firestore): Promise<void> 
   }
 }
 
+/** Saves the samples through the app's own library, and waits for the real pipeline to finish. */
+export async function createAccountWithSamples(
+  credentials: Credentials,
+  samples: IdentifiedSample[],
+): Promise<void> {
+  const client = await signUpClient(credentials);
+  const services = createNodeLibraryServices(client);
+  const library = await openLibrary(services, client.user.uid);
+  for (const sample of samples) {
+    await saveMemory(library, services.fileStore, sample);
+    await saveTasks(library, sample);
+  }
+  await waitUntilProcessed(library, samples.length);
+  await library.close();
+  await client.close();
+}
+
 async function saveMemory(
   { memories }: Library,
   fileStore: FileStore,
-  sample: SampleMemory & { id: string },
+  sample: IdentifiedSample,
 ): Promise<void> {
   const { ageMinutes, tasks, ...content } = sample;
   if ("body" in content) return memories.createNote(content);
@@ -55,11 +63,14 @@ async function saveMemory(
   await memories.createMediaMemory({ ...fields, sourcePaths: fileNames });
 }
 
-async function saveTasks({ tasks }: Library, sample: SampleMemory & { id: string }): Promise<void> {
+async function saveTasks({ tasks }: Library, sample: IdentifiedSample): Promise<void> {
   const now = Date.now();
   for (const { title, dueInDays, remindOffsetMin = null, isDone } of sample.tasks ?? []) {
     const taskId = randomUUID();
-    const dueAt = dueInDays === undefined ? null : getDefaultDueTime(addDays(now, dueInDays), now);
+    const dueAt =
+      dueInDays === undefined
+        ? null
+        : getDefaultDueTime(addDays(now, dueInDays), dueInDays < 0 ? 0 : now);
     await createTask(tasks, taskId, {
       title,
       note: "",
@@ -72,7 +83,7 @@ async function saveTasks({ tasks }: Library, sample: SampleMemory & { id: string
   }
 }
 
-function waitUntilProcessed({ memoryIndex }: Library): Promise<void> {
+function waitUntilProcessed({ memoryIndex }: Library, memoryCount: number): Promise<void> {
   return new Promise((resolve, reject) => {
     memoryIndex.subscribe(async () => {
       const { ready, failed } = await memoryIndex.countByStatus();
@@ -82,7 +93,7 @@ function waitUntilProcessed({ memoryIndex }: Library): Promise<void> {
             `failedCount=${failed} sample memories; rerun with EMULATOR_LOG_VERBOSITY=INFO`,
           ),
         );
-      if (ready === SAMPLE_MEMORIES.length) resolve();
+      if (ready === memoryCount) resolve();
     });
   });
 }

@@ -26,3 +26,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// The in-memory FileStore hands out blob URLs, which Expo's URL creates only with a native module.
+URL.createObjectURL = jest.requireActual("node:url").URL.createObjectURL;
+
+// Loads the source that Metro bundles. The CommonJS build's worklets capture all of react-native.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));

@@ -75,7 +75,7 @@ export function SectionRow(props: SectionRowProps): ReactNode {
           {activeHighlight && (
             // Text reports no position for a range, but the text before the range has a height.
             <View
-              key={section.start + activeHighlight.start}
+              key={`highlight-${section.start + activeHighlight.start}`}
               aria-hidden
               style={styles.measurement}
               onLayout={(event) => onLocateHighlight(event.nativeEvent.layout.height)}

@@ -1,0 +1,109 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import {
+  createTestSession,
+  pressButton,
+  renderScreen,
+  setWindowWidth,
+} from "../../../tests/component/renderScreen";
+import { createTask } from "../../services/tasks/taskActions";
+import { EMPTY_TASK_VALUES } from "../../services/tasks/taskForm";
+import { useAppLockStore } from "../../stores/appLockStore";
+
+const TITLE = "Call the plumber";
+
+async function createSessionWithTask() {
+  const session = await createTestSession();
+  await createTask(session.library.tasks, "task-1", { ...EMPTY_TASK_VALUES, title: TITLE });
+  return session;
+}
+
+function expectStoredTask({ library }, fields) {
+  return waitFor(async () => expect(await library.tasks.getRecord("task-1")).toMatchObject(fields));
+}
+
+it("reopens a ticked task on Undo", async () => {
+  const session = await createSessionWithTask();
+  await renderScreen(session, "Main", { screen: "Tasks" });
+  fireEvent.press(await screen.findByLabelText(TITLE));
+  await screen.findByText("Done · 1");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByText("No date · 1")).toBeOnTheScreen();
+});
+
+it("saves the task and shows a banner when notifications are denied", async () => {
+  const session = await createSessionWithTask();
+  session.services.pushGateway.setPermission("denied");
+  await renderScreen(session, "Main", { screen: "Tasks" });
+  await pressButton(TITLE);
+
+  for (const label of ["Tomorrow", "At the time", "Save"]) await pressButton(label);
+
+  await screen.findByText("Upcoming · 1");
+  expect(screen.getByText(/Reminders are off on this device/)).toBeOnTheScreen();
+});
+
+it("asks for permission and schedules when the first reminder is saved", async () => {
+  const session = await createSessionWithTask();
+  await renderScreen(session, "TaskEditor", { taskId: "task-1" });
+
+  for (const label of ["Tomorrow", "At the time", "Save"]) await pressButton(label);
+
+  await waitFor(() =>
+    expect(session.services.pushGateway.getScheduledReminders()).toMatchObject([{ title: TITLE }]),
+  );
+});
+
+it("asks for a new time when the reminder would be in the past", async () => {
+  await renderScreen(await createSessionWithTask(), "TaskEditor", { taskId: "task-1" });
+
+  for (const label of ["Today", "1 day before", "Save"]) await pressButton(label);
+
+  expect(await screen.findByText(/Choose a new time/)).toBeOnTheScreen();
+});
+
+it("keeps another device's change to a field that was not edited", async () => {
+  const session = await createSessionWithTask();
+  await renderScreen(session, "TaskEditor", { taskId: "task-1" });
+  await pressButton("Health");
+  await act(() => session.library.tasks.updateRecord("task-1", { title: "Call the roofer" }));
+
+  await pressButton("Save");
+
+  await expectStoredTask(session, { title: "Call the roofer", area: "health" });
+});
+
+it("opens the task of a notification that started the app", async () => {
+  const session = await createSessionWithTask();
+  session.services.pushGateway.sendResponse({ taskId: "task-1", action: "open" });
+
+  await renderScreen(session, "Main");
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue(TITLE);
+});
+
+it("holds a notification's Done until the app is unlocked", async () => {
+  const session = await createSessionWithTask();
+  useAppLockStore.setState({ isLocked: true });
+  session.services.pushGateway.sendResponse({ taskId: "task-1", action: "done" });
+  await renderScreen(session, "Main", { screen: "Tasks" });
+  await screen.findByText("No date · 1");
+  await expectStoredTask(session, { done: false });
+
+  await act(async () => useAppLockStore.setState({ isLocked: false }));
+
+  expect(await screen.findByText("Done · 1")).toBeOnTheScreen();
+});
+
+it("asks on a tablet before another task replaces unsaved changes", async () => {
+  setWindowWidth(1024);
+  await renderScreen(await createSessionWithTask(), "Main", { screen: "Tasks" });
+  await pressButton(TITLE);
+  await pressButton("Health");
+
+  await pressButton("New task");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
