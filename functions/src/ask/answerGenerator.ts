@@ -19,6 +19,8 @@ export type Claim = {
   isDated: boolean;
 };
 
+export type CitedClaim = Claim & { chunk: RetrievedChunk };
+
 export interface AnswerGenerator {
   /** Returns no claims when no chunk answers the question. */
   generateAnswer(request: AnswerRequest): Promise<Claim[]>;

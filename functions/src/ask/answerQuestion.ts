@@ -10,6 +10,7 @@ import type { FunctionServices } from "../services";
 import { formatAnswer } from "./formatAnswer";
 import { generateClaims } from "./generateClaims";
 import { findQuestion, saveQuestion } from "./questionStore";
+import { resolveFollowUp } from "./resolveFollowUp";
 import type { StoredQuestion } from "./storedQuestion";
 
 type AskServices = Pick<FunctionServices, "firestore" | "getSettings">;
@@ -29,11 +30,18 @@ export async function answerQuestion(
   await enforceRateLimit(services, userId);
 
   const createdAt = Date.now();
-  const resolvedText = request.text;
-  const queryVector = await embedQuestion(await loadLanguageModels(), resolvedText);
+  const models = await loadLanguageModels();
+  const previousQuestion =
+    request.previousQuestionId &&
+    (await findQuestion(firestore, userId, request.previousQuestionId));
+  const resolvedText = previousQuestion
+    ? resolveFollowUp(models, request.text, previousQuestion.resolvedText)
+    : request.text;
+  const queryVector = await embedQuestion(models, resolvedText);
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const chunks = await retrieveChunks(firestore, userId, queryVector);
     const { claims, isVerbatim } = await generateClaims(
+      models,
       { question: resolvedText, chunks },
       services.getSettings().answerModel,
     );

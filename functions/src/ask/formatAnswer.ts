@@ -1,11 +1,8 @@
 import type { AnswerSource } from "../../../domain/question";
-import type { RetrievedChunk } from "../chunks/retrieveChunks";
 import { shiftRange, sliceRange } from "../language/textRanges";
-import type { Claim } from "./answerGenerator";
+import type { CitedClaim } from "./answerGenerator";
 import { joinParagraphs, type EmphasizedText } from "./answerParagraphs";
 import type { AnswerFields } from "./storedQuestion";
-
-export type CitedClaim = Claim & { chunk: RetrievedChunk };
 
 export function formatAnswer(claims: CitedClaim[], timeZone: string): AnswerFields {
   const { text, emphasisRanges } = joinParagraphs(

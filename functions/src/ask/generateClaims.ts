@@ -1,31 +1,32 @@
-import { loadTextAnalyzer } from "../language/textAnalyzer";
-import { sliceRange } from "../language/textRanges";
-import type { FunctionSettings } from "../services";
-import type { AnswerRequest } from "./answerGenerator";
-import type { CitedClaim } from "./formatAnswer";
+import { warn } from "firebase-functions/logger";
 
-/** Quotes the nearest chunk that shares a term with the question. */
+import type { LanguageModels } from "../language/languageModels";
+import type { FunctionSettings } from "../services";
+import type { AnswerGenerator, AnswerRequest, CitedClaim } from "./answerGenerator";
+import { createExtractiveGenerator } from "./extractive/extractiveGenerator";
+import { createModelGenerator } from "./modelGenerator";
+import { validateClaims } from "./validateClaims";
+
+/** Uses the operator's answer model if there is one and its answer is valid, else quotes passages. */
 export async function generateClaims(
-  { question, chunks }: AnswerRequest,
-  _answerModel: FunctionSettings["answerModel"],
+  models: LanguageModels,
+  request: AnswerRequest,
+  answerModel: FunctionSettings["answerModel"],
 ): Promise<{ claims: CitedClaim[]; isVerbatim: boolean }> {
-  const analyzeText = await loadTextAnalyzer();
-  const listTerms = (text: string): string[] =>
-    analyzeText(text).tokens.flatMap((token) => (token.isContent ? token.term : []));
-  const questionTerms = new Set(listTerms(question));
-  const chunk = chunks.find(({ text }) => listTerms(text).some((term) => questionTerms.has(term)));
-  if (!chunk) return { claims: [], isVerbatim: true };
-  const text = sliceRange(chunk.text, chunk.focus);
-  const emphasisRanges = analyzeText(text)
-    .entities.slice(0, 1)
-    .map(({ start, end }) => ({ start, end }));
-  const claim = {
-    text,
-    emphasisRanges,
-    chunk,
-    chunkId: chunk.id,
-    passage: chunk.focus,
-    isDated: false,
+  const runGenerator = async (generator: AnswerGenerator): Promise<CitedClaim[]> => {
+    const claims = validateClaims(models, await generator.generateAnswer(request), request.chunks);
+    if (!claims) throw new Error("a claim has an unknown citation or a fact that its source lacks");
+    return claims;
   };
-  return { claims: [claim], isVerbatim: true };
+
+  if (answerModel && request.chunks.length > 0) {
+    try {
+      return { claims: await runGenerator(createModelGenerator(answerModel)), isVerbatim: false };
+    } catch (error) {
+      // The message of a SyntaxError quotes the reply, which can hold saved text.
+      const reason = error instanceof SyntaxError ? "reply is not JSON" : String(error);
+      warn("answer model failed; using the extractive generator", { reason });
+    }
+  }
+  return { claims: await runGenerator(createExtractiveGenerator(models)), isVerbatim: true };
 }

@@ -2,8 +2,9 @@ import { hash } from "node:crypto";
 
 import type { Memory } from "../../../domain/memory";
 import { sliceText } from "../../../domain/truncateText";
-import type { LanguageModels } from "../language/languageModels";
-import { containsRange, sliceRange } from "../language/textRanges";
+import type { EmbeddingModels } from "../language/languageModels";
+import { getContentTokens, type Token } from "../language/textAnalyzer";
+import { containsRange } from "../language/textRanges";
 import type { ChunkContent } from "./chunk";
 
 // An embedding joins a sentence vector, which matches paraphrases, to a vector of hashed terms,
@@ -11,72 +12,77 @@ import type { ChunkContent } from "./chunk";
 
 /** Increment when a change makes new vectors incomparable with stored ones. */
 export const EMBEDDING_VERSION = 1;
-const TERM_DIMENSION_COUNT = 512;
+// With the sentence vector's 512, this reaches Firestore's limit of 2,048 dimensions.
+const TERM_DIMENSION_COUNT = 1_536;
 const DIMENSIONS_PER_TERM = 4;
-const SENTENCE_SHARE = 0.5;
-const OVERLAP_TERM_WEIGHT = 0.4;
+const SENTENCE_SHARE = 0.55;
+const CONTEXT_TERM_WEIGHT = 0.4;
 const MAX_ENCODED_LENGTH = 300;
+
+/** Context adds only to the term vector. */
+type EmbeddingInput = { tokens: Token[]; contextTokens: Token[] };
 
 /** The owner's name for a memory; empty if it has none. */
 export function getMemoryTitle({ title, fileName }: Pick<Memory, "title" | "fileName">): string {
   return title ?? fileName?.replace(/\.\w+$/, "").replace(/[_-]+/g, " ") ?? "";
 }
 
-export async function embedChunks(
-  models: LanguageModels,
-  title: string,
-  chunks: Pick<ChunkContent, "text" | "focus">[],
+export function embedChunks(
+  models: EmbeddingModels,
+  memory: Memory,
+  chunks: ChunkContent[],
 ): Promise<number[][]> {
-  const sentenceVectors = await models.encodeTexts(
-    chunks.map(({ text, focus }) => prepareForEncoder(`${title} ${sliceRange(text, focus)}`)),
-  );
-  return chunks.map(({ text, focus }, index) => {
-    const weights = new Map<string, number>();
-    for (const token of models.analyzeText(text).tokens.filter(({ isContent }) => isContent)) {
-      const weight = containsRange(focus, token) ? 1 : OVERLAP_TERM_WEIGHT;
-      weights.set(
-        token.term,
-        Math.max(weights.get(token.term) ?? 0, weight * models.getWordRarity(token.lemma)),
-      );
-    }
-    const termVector = buildTermVector(new Map([...weights, ...weighTerms(models, title)]));
-    return joinVectors(sentenceVectors[index] ?? [], termVector);
+  const tokenize = (text: string): Token[] => getContentTokens(models.analyzeText(text));
+  const titleTokens = tokenize(getMemoryTitle(memory));
+  const inputs = chunks.map(({ text, focus }) => {
+    const tokens = tokenize(text);
+    return {
+      tokens: [...titleTokens, ...tokens.filter((token) => containsRange(focus, token))],
+      contextTokens: tokens,
+    };
   });
+  return embedInputs(models, inputs);
 }
 
-export async function embedQuestion(models: LanguageModels, text: string): Promise<number[]> {
-  const [sentenceVector = []] = await models.encodeTexts([prepareForEncoder(text)]);
-  return joinVectors(sentenceVector, buildTermVector(weighTerms(models, text)));
+export async function embedQuestion(models: EmbeddingModels, text: string): Promise<number[]> {
+  const tokens = getContentTokens(models.analyzeText(text));
+  const [vector = []] = await embedInputs(models, [{ tokens, contextTokens: [] }]);
+  return vector;
 }
 
-function prepareForEncoder(text: string): string {
-  return sliceText(text.replace(/\s+/g, " ").trim(), MAX_ENCODED_LENGTH);
+async function embedInputs(models: EmbeddingModels, inputs: EmbeddingInput[]): Promise<number[][]> {
+  const sentenceVectors = await models.encodeTexts(inputs.map(buildEncoderText));
+  return inputs.map((input, index) => [
+    ...scaleToNorm(sentenceVectors[index] ?? [], Math.sqrt(SENTENCE_SHARE)),
+    ...scaleToNorm(buildTermVector(models, input), Math.sqrt(1 - SENTENCE_SHARE)),
+  ]);
 }
 
-function weighTerms(models: LanguageModels, text: string): Map<string, number> {
-  const tokens = models.analyzeText(text).tokens.filter(({ isContent }) => isContent);
-  return new Map(tokens.map(({ term, lemma }) => [term, models.getWordRarity(lemma)]));
+/** Content words alone encode faster, and bring a question closer to the statement that answers it. */
+function buildEncoderText({ tokens }: EmbeddingInput): string {
+  const words = tokens.map(({ word }) => word).filter((word) => /^\p{L}/u.test(word));
+  // The encoder rejects an empty text.
+  return sliceText(words.join(" "), MAX_ENCODED_LENGTH) || "0";
 }
 
 /** Signed feature hashing. Several dimensions for each term keep one collision from being a match. */
-function buildTermVector(termWeights: Map<string, number>): number[] {
+function buildTermVector(models: EmbeddingModels, input: EmbeddingInput): number[] {
+  const weighTerms = (tokens: Token[], scale: number): [string, number][] =>
+    tokens.map(({ term, lemma }) => [term, scale * models.getWordRarity(lemma)]);
+  const termWeights = new Map([
+    ...weighTerms(input.contextTokens, CONTEXT_TERM_WEIGHT),
+    ...weighTerms(input.tokens, 1),
+  ]);
   const vector = new Array<number>(TERM_DIMENSION_COUNT).fill(0);
   for (const [term, weight] of termWeights) {
     const digest = hash("sha256", term, "buffer");
     for (let probeIndex = 0; probeIndex < DIMENSIONS_PER_TERM; probeIndex++) {
-      const probe = digest.readInt32BE(probeIndex * 4);
+      const probe = digest.readInt32BE(probeIndex * Int32Array.BYTES_PER_ELEMENT);
       const dimension = Math.abs(probe) % TERM_DIMENSION_COUNT;
       vector[dimension] = (vector[dimension] ?? 0) + Math.sign(probe) * weight;
     }
   }
   return vector;
-}
-
-function joinVectors(sentenceVector: number[], termVector: number[]): number[] {
-  return [
-    ...scaleToNorm(sentenceVector, Math.sqrt(SENTENCE_SHARE)),
-    ...scaleToNorm(termVector, Math.sqrt(1 - SENTENCE_SHARE)),
-  ];
 }
 
 function scaleToNorm(vector: number[], norm: number): number[] {

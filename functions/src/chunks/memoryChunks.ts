@@ -6,7 +6,7 @@ import { FieldValue, type Firestore, type Query, type WriteBatch } from "firebas
 import { COLLECTIONS } from "../../../domain/collections";
 import { isRecordingKind, type Memory } from "../../../domain/memory";
 import type { MemoryText } from "../../../domain/memoryText";
-import { loadLanguageModels } from "../language/languageModels";
+import { loadEmbeddingModels } from "../language/languageModels";
 import { loadTextAnalyzer } from "../language/textAnalyzer";
 import { chunkSchema, type Chunk, type ChunkContent } from "./chunk";
 import { embedChunks, EMBEDDING_VERSION, getMemoryTitle } from "./embedding";
@@ -48,7 +48,7 @@ export async function replaceMemoryChunks(
     else if (!isEqual(document.data(), chunk)) movedChunks.push(chunk);
   }
 
-  await createChunks(firestore, getMemoryTitle(memory), newChunks);
+  await createChunks(firestore, memory, newChunks);
   await writeInBatches(firestore, movedChunks, (batch, chunk) =>
     batch.update(collection.doc(chunk.id), chunk),
   );
@@ -86,10 +86,10 @@ function queryChunks(firestore: Firestore, memoryId: string): Query {
   return firestore.collection(COLLECTIONS.chunks).where("memoryId", "==", memoryId);
 }
 
-async function createChunks(firestore: Firestore, title: string, chunks: Chunk[]): Promise<void> {
+async function createChunks(firestore: Firestore, memory: Memory, chunks: Chunk[]): Promise<void> {
   const collection = firestore.collection(COLLECTIONS.chunks);
   for (const batchChunks of splitIntoBatches(chunks, WRITE_BATCH_SIZE)) {
-    const vectors = await embedChunks(await loadLanguageModels(), title, batchChunks);
+    const vectors = await embedChunks(await loadEmbeddingModels(), memory, batchChunks);
     await writeInBatches(firestore, [...batchChunks.entries()], (batch, [index, chunk]) =>
       batch.set(collection.doc(chunk.id), {
         ...chunk,

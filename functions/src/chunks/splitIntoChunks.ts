@@ -3,12 +3,13 @@ import { locateOffset, type MemoryText, type PositionedSection } from "../../../
 import type { TextRange } from "../../../domain/textSection";
 import { splitIntoStatements } from "../language/splitIntoStatements";
 import type { TextAnalyzer } from "../language/textAnalyzer";
-import { containsRange, shiftRange } from "../language/textRanges";
+import { containsRange, mergeRanges, shiftRange } from "../language/textRanges";
 import type { ChunkContent } from "./chunk";
 
 // A short focus retrieves best. A long text gets a longer one, which bounds its chunk count.
 const LONG_TEXT_LENGTH = 100_000;
-const FOCUS_LENGTH = { shortText: 200, longText: 600 };
+const FOCUS_LENGTH = 200;
+const LONG_TEXT_FOCUS_LENGTH = 600;
 const MAX_OVERLAP_LENGTH = 300;
 
 /** No chunk crosses a section, so a correction to one section leaves the others' chunks equal. */
@@ -18,23 +19,12 @@ export function splitIntoChunks(
   analyzeText: TextAnalyzer,
 ): ChunkContent[] {
   const isLongText = memoryText.text.length > LONG_TEXT_LENGTH;
-  const focusLength = isLongText ? FOCUS_LENGTH.longText : FOCUS_LENGTH.shortText;
+  const focusLength = isLongText ? LONG_TEXT_FOCUS_LENGTH : FOCUS_LENGTH;
   return memoryText.sections.flatMap((section) => {
     const statements = splitIntoStatements(section.text, hasWrappedLines, analyzeText);
-    return groupStatements(statements, focusLength).map((focus) =>
-      buildChunkContent(section, statements, focus),
-    );
+    const focuses = mergeRanges(statements, (focus, next) => next.end - focus.start <= focusLength);
+    return focuses.map((focus) => buildChunkContent(section, statements, focus));
   });
-}
-
-function groupStatements(statements: TextRange[], maxLength: number): TextRange[] {
-  const groups: TextRange[] = [];
-  for (const statement of statements) {
-    const group = groups.at(-1);
-    if (group && statement.end - group.start <= maxLength) group.end = statement.end;
-    else groups.push({ ...statement });
-  }
-  return groups;
 }
 
 function buildChunkContent(

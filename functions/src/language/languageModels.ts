@@ -1,9 +1,16 @@
 import { loadSentenceEncoder, type SentenceEncoder } from "./sentenceEncoder";
 import { loadTextAnalyzer, type TextAnalyzer } from "./textAnalyzer";
+import { loadThesaurus, type Thesaurus } from "./thesaurus";
 
-export type LanguageModels = SentenceEncoder & { analyzeText: TextAnalyzer };
+// Each model loads on its first use in a process.
 
-/** Loads each model on the first call in a process. */
-export async function loadLanguageModels(): Promise<LanguageModels> {
+export type EmbeddingModels = SentenceEncoder & { analyzeText: TextAnalyzer };
+export type LanguageModels = EmbeddingModels & Thesaurus;
+
+export async function loadEmbeddingModels(): Promise<EmbeddingModels> {
   return { ...(await loadSentenceEncoder()), analyzeText: await loadTextAnalyzer() };
+}
+
+export async function loadLanguageModels(): Promise<LanguageModels> {
+  return { ...(await loadEmbeddingModels()), ...(await loadThesaurus()) };
 }

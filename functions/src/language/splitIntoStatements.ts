@@ -1,7 +1,7 @@
 import type { TextRange } from "../../../domain/textSection";
 import { sliceText } from "../../../domain/truncateText";
 import type { TextAnalyzer } from "./textAnalyzer";
-import { findMatchRanges, shiftRange, sliceRange } from "./textRanges";
+import { findMatchRanges, mergeRanges, shiftRange, sliceRange } from "./textRanges";
 
 const MAX_STATEMENT_LENGTH = 500;
 // Shorter lines are headings, list items or table rows, however the next line starts.
@@ -19,31 +19,32 @@ export function splitIntoStatements(
   analyzeText: TextAnalyzer,
 ): TextRange[] {
   const lines = findMatchRanges(text, /\S(?:.*\S)?/g);
-  return (hasWrappedLines ? joinWrappedLines(text, lines) : lines)
+  return mergeRanges(
+    lines,
+    (paragraph, line) => hasWrappedLines && isWrapped(text, paragraph, line),
+  )
     .flatMap((paragraph) => splitLongRange(text, paragraph, MAX_PARAGRAPH_LENGTH))
-    .flatMap((paragraph) =>
-      analyzeText(sliceRange(text, paragraph)).sentences.map((sentence) =>
-        shiftRange(sentence, paragraph.start),
-      ),
-    )
+    .flatMap((paragraph) => splitIntoSentences(text, paragraph, analyzeText))
     .flatMap((sentence) => splitLongRange(text, sentence, MAX_STATEMENT_LENGTH));
 }
 
-function joinWrappedLines(text: string, lines: TextRange[]): TextRange[] {
-  const paragraphs: TextRange[] = [];
-  for (const [index, line] of lines.entries()) {
-    const previousLine = lines[index - 1];
-    const paragraph = paragraphs.at(-1);
-    if (paragraph && previousLine && isWrapped(text, previousLine, line)) paragraph.end = line.end;
-    else paragraphs.push({ ...line });
-  }
-  return paragraphs;
+function splitIntoSentences(
+  text: string,
+  paragraph: TextRange,
+  analyzeText: TextAnalyzer,
+): TextRange[] {
+  const { sentences } = analyzeText(sliceRange(text, paragraph));
+  return mergeRanges(
+    sentences.map((sentence) => shiftRange(sentence, paragraph.start)),
+    // Neither a full stop inside a word nor a list number ends a sentence.
+    (sentence, next) => sentence.end === next.start || /^[\d.]+$/.test(sliceRange(text, sentence)),
+  );
 }
 
-function isWrapped(text: string, line: TextRange, nextLine: TextRange): boolean {
-  const lineText = sliceRange(text, line);
+function isWrapped(text: string, paragraph: TextRange, nextLine: TextRange): boolean {
+  const lineText = text.slice(text.lastIndexOf("\n", paragraph.end - 1) + 1, paragraph.end);
   const nextLineText = sliceRange(text, nextLine);
-  const hasBlankLine = /\n\s*\n/.test(text.slice(line.end, nextLine.start));
+  const hasBlankLine = /\n\s*\n/.test(text.slice(paragraph.end, nextLine.start));
   if (hasBlankLine || lineText.length < MIN_WRAPPED_LINE_LENGTH) return false;
   if (/^\p{Ll}/u.test(nextLineText)) return true;
   const isNextLineRow = /^[^:]{1,30}:\s|\t| {2}|^[-•*]\s/.test(nextLineText);
@@ -51,7 +52,7 @@ function isWrapped(text: string, line: TextRange, nextLine: TextRange): boolean 
 }
 
 /** Cuts at the last clause boundary in the second half of each piece, else at the last space. */
-function splitLongRange(text: string, range: TextRange, maxLength: number): TextRange[] {
+export function splitLongRange(text: string, range: TextRange, maxLength: number): TextRange[] {
   const pieces: TextRange[] = [];
   let start = range.start;
   while (range.end - start > maxLength) {

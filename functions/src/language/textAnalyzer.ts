@@ -13,6 +13,7 @@ export type Token = TextRange & {
   partOfSpeech: PartOfSpeech;
   /** False for punctuation and function words. */
   isContent: boolean;
+  isCapitalized: boolean;
 };
 
 /** `type` is one of wink-nlp's entity types, such as DATE, MONEY or CARDINAL. */
@@ -27,6 +28,7 @@ export type AnalyzedText = {
 
 export type TextAnalyzer = (text: string) => AnalyzedText;
 
+const LINE_END_HYPHEN = "-\n";
 const FUNCTION_PARTS_OF_SPEECH = new Set(["ADP", "AUX", "CCONJ", "DET", "PART", "PRON", "SCONJ"]);
 const LEXICAL_PARTS_OF_SPEECH = new Set(["NOUN", "PROPN", "NUM", "VERB", "ADJ"]);
 
@@ -34,28 +36,55 @@ export const loadTextAnalyzer = once(async (): Promise<TextAnalyzer> => {
   const { default: createNlp } = await import("wink-nlp");
   const { default: model } = await import("wink-eng-lite-web-model");
   const nlp = createNlp(model, ["sbd", "pos", "ner"]);
-  return (text) => {
-    // wink-nlp attaches line breaks to the next sentence; a space keeps every offset.
-    const document = nlp.readDoc(text.replace(/\s/g, " "));
-    const tokens = readTokens(nlp, document, text);
-    const toRange = ([firstIndex = 0, lastIndex = 0]: number[]): TextRange => ({
-      start: tokens[firstIndex]?.start ?? 0,
-      end: tokens[lastIndex]?.end ?? 0,
-    });
-    const sentenceSpans = document.sentences().out(nlp.its.span) as number[][];
-    const entitySpans = document.entities().out(nlp.its.span) as number[][];
-    const entityTypes = document.entities().out(nlp.its.type);
-    return {
-      text,
-      tokens,
-      sentences: sentenceSpans.map(toRange).filter(({ start, end }) => end > start),
-      entities: entitySpans.map((span, index) => ({
-        ...toRange(span),
-        type: entityTypes[index] ?? "",
-      })),
-    };
-  };
+  return (text) => analyzeText(nlp, text);
 });
+
+export function isNoun(token: Token): boolean {
+  return token.partOfSpeech === "NOUN" || token.partOfSpeech === "PROPN";
+}
+
+export function getContentTokens({ tokens }: AnalyzedText): Token[] {
+  return tokens.filter(({ isContent }) => isContent);
+}
+
+function analyzeText(nlp: WinkMethods, text: string): AnalyzedText {
+  const normalizedText = normalizePunctuation(text);
+  const document = nlp.readDoc(normalizedText);
+  const tokens = readTokens(nlp, document, normalizedText).map((token) =>
+    text.slice(token.start, token.end + 1).includes(LINE_END_HYPHEN) && token.isContent
+      ? { ...token, end: token.end + LINE_END_HYPHEN.length }
+      : token,
+  );
+  const toRange = ([firstIndex = 0, lastIndex = 0]: number[]): TextRange => ({
+    start: tokens[firstIndex]?.start ?? 0,
+    end: tokens[lastIndex]?.end ?? 0,
+  });
+  const sentenceSpans = document.sentences().out(nlp.its.span) as number[][];
+  const entitySpans = document.entities().out(nlp.its.span) as number[][];
+  const entityTypes = document.entities().out(nlp.its.type);
+  return {
+    text,
+    tokens,
+    sentences: sentenceSpans.map(toRange).filter(({ start, end }) => end > start),
+    entities: entitySpans.map((span, index) => ({
+      ...toRange(span),
+      type: entityTypes[index] ?? "",
+    })),
+  };
+}
+
+/**
+ * Joins words hyphenated at a line end, and rewrites forms that wink-nlp misreads, such as "4.10pm"
+ * as two sentences. Every token keeps its start offset.
+ */
+function normalizePunctuation(text: string): string {
+  return text
+    .replace(/(?<=\p{Ll})-\n(\p{Ll}+)/gu, "$1  ")
+    .replace(/\s/g, " ")
+    .replaceAll("’", "'")
+    .replaceAll("–", "-")
+    .replace(/(?<=\d)\.(?=\d\d ?[ap]m\b)/gi, ":");
+}
 
 function readTokens({ its }: WinkMethods, document: Document, text: string): Token[] {
   const tokens = document.tokens();
@@ -72,8 +101,16 @@ function readTokens({ its }: WinkMethods, document: Document, text: string): Tok
       ? !LEXICAL_PARTS_OF_SPEECH.has(partOfSpeech)
       : FUNCTION_PARTS_OF_SPEECH.has(partOfSpeech);
     const isContent = !isFunctionWord && /[\p{L}\p{N}]/u.test(value);
-    const word = normalizeWord(value);
-    return { start, end, word, lemma, term: stem(lemma), partOfSpeech, isContent };
+    return {
+      start,
+      end,
+      word: normalizeWord(value),
+      lemma,
+      term: stem(lemma.replaceAll("-", "")),
+      partOfSpeech,
+      isContent,
+      isCapitalized: /^\p{Lu}/u.test(value),
+    };
   });
 }
 

@@ -23,3 +23,22 @@ export function findMatchRanges(text: string, pattern: RegExp): TextRange[] {
     end: match.index + match[0].length,
   }));
 }
+
+/** Joins each of `ranges`, which must be in order, to the one before it where `shouldMerge` holds. */
+export function mergeRanges(
+  ranges: TextRange[],
+  shouldMerge: (mergedRange: TextRange, nextRange: TextRange) => boolean,
+): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const range of ranges) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange && shouldMerge(lastRange, range))
+      lastRange.end = Math.max(lastRange.end, range.end);
+    else mergedRanges.push({ start: range.start, end: range.end });
+  }
+  return mergedRanges;
+}
+
+export function excludeRanges<T extends TextRange>(ranges: T[], excludedRanges: TextRange[]): T[] {
+  return ranges.filter((range) => !excludedRanges.some((other) => overlapsRange(range, other)));
+}

@@ -1,0 +1,73 @@
+import { maxBy, orderBy, sortBy, sumBy, uniqBy } from "es-toolkit";
+
+import type { RetrievedChunk } from "../../chunks/retrieveChunks";
+import type { LanguageModels } from "../../language/languageModels";
+import { mergeRanges, overlapsRange, sliceRange } from "../../language/textRanges";
+import type { AnswerGenerator, AnswerRequest, Claim } from "../answerGenerator";
+import { findDisagreement } from "./findDisagreement";
+import { matchStatements } from "./matchStatements";
+import { parseQuestion } from "./parseQuestion";
+import { quotePassage } from "./quotePassage";
+import { scoreStatements, type ScoredStatement } from "./scoreStatements";
+import { selectPassage } from "./selectPassage";
+import { splitIntoQuestions, splitIntoSubjects } from "./splitQuestion";
+
+// With ellipses, separators and dates, the answer to one question stays near 300 characters.
+const MAX_PASSAGE_LENGTH = 294;
+const MAX_NEWER_PASSAGE_LENGTH = 150;
+const MAX_OLDER_PASSAGE_LENGTH = 100;
+
+/** Answers by quoting the shortest passage that probably holds the answer. */
+export function createExtractiveGenerator(models: LanguageModels): AnswerGenerator {
+  return { generateAnswer: async (request) => answerAllParts(models, request) };
+}
+
+function answerAllParts(models: LanguageModels, { question, chunks }: AnswerRequest): Claim[] {
+  const answer = (part: string): Claim[] => answerPart(models, part, chunks);
+  const questions = splitIntoQuestions(models, question);
+  if (questions) return mergeRepeatedClaims(questions.flatMap(answer));
+
+  // "And" can also join the words of one subject. It joins two if each has its own value.
+  const subjectAnswers = splitIntoSubjects(question)?.map(answer) ?? [];
+  const valueClaims = subjectAnswers.flatMap(([claim]) =>
+    claim?.emphasisRanges.length ? claim : [],
+  );
+  const hasTwoValues =
+    uniqBy(valueClaims, ({ text, emphasisRanges }) =>
+      emphasisRanges.map((range) => sliceRange(text, range)).join(),
+    ).length > 1;
+  return hasTwoValues ? mergeRepeatedClaims(subjectAnswers.flat()) : answer(question);
+}
+
+function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk[]): Claim[] {
+  const question = parseQuestion(models, text);
+  if (question.terms.length === 0) return [];
+  const statements = scoreStatements(question, matchStatements(models, question, chunks));
+  const best = maxBy(statements, ({ score }) => score);
+  if (!best || computeMemoryOdds(best.chunk.memoryId, statements) < 1) return [];
+
+  const rival = findDisagreement(models, question, best, statements);
+  if (!rival) return [quotePassage(selectPassage(best, statements, MAX_PASSAGE_LENGTH))];
+  const newestFirst = orderBy([best, rival], [({ chunk }) => chunk.memoryCreatedAt], ["desc"]);
+  return newestFirst.map((statement, index) => {
+    const maxLength = index === 0 ? MAX_NEWER_PASSAGE_LENGTH : MAX_OLDER_PASSAGE_LENGTH;
+    return { ...quotePassage(selectPassage(statement, [statement], maxLength)), isDated: true };
+  });
+}
+
+/** The odds that one of the memory's statements answers the question, against that none does. */
+function computeMemoryOdds(memoryId: string, statements: ScoredStatement[]): number {
+  return sumBy(statements, ({ chunk, score }) =>
+    chunk.memoryId === memoryId ? Math.exp(score) : 0,
+  );
+}
+
+/** One passage that answers both parts is quoted once, with both values emphasised. */
+function mergeRepeatedClaims(claims: Claim[]): Claim[] {
+  return uniqBy(claims, ({ text }) => text).map((claim) => {
+    const ranges = claims.flatMap(({ text, emphasisRanges }) =>
+      text === claim.text ? emphasisRanges : [],
+    );
+    return { ...claim, emphasisRanges: mergeRanges(sortBy(ranges, ["start"]), overlapsRange) };
+  });
+}

@@ -1,0 +1,148 @@
+import { dropWhile, takeWhile, uniqBy } from "es-toolkit";
+
+import type { LanguageModels } from "../../language/languageModels";
+import { isNoun, type Token } from "../../language/textAnalyzer";
+import { excludeRanges, findMatchRanges } from "../../language/textRanges";
+
+export type ValueType =
+  | "price"
+  | "quantity"
+  | "duration"
+  | "date"
+  | "time"
+  | "identifier"
+  | "phone"
+  | "email"
+  | "person"
+  | "name"
+  | "place";
+
+export type QuestionTerm = Token & {
+  /** How much a match says about a passage, from 0 to 1. */
+  weight: number;
+  /** The lemma, and the two-word compounds that it is part of, such as "washing_machine". */
+  thesaurusKeys: string[];
+  /** True for the asked noun, or for "cabin" in "cabin number". */
+  isAsked: boolean;
+  /** True for a word, such as "cost" or "colour", that a value of the asked type stands in for. */
+  isImpliedByValue: boolean;
+};
+
+export type ParsedQuestion = {
+  terms: QuestionTerm[];
+  /** Null when the wording does not say what form the answer takes. */
+  valueType: ValueType | null;
+  /** The noun that names what is asked: "number" in "What is my policy number?". */
+  askedNoun: Token | null;
+};
+
+/** The first phrase that matches decides. Its words are not terms. */
+const QUESTION_PHRASES: [ValueType, RegExp][] = [
+  ["phone", /\b(?:phone|telephone|mobile|contact) number\b/gi],
+  ["email", /\be-?mail address\b/gi],
+  ["price", /\bhow much(?= (?:is|are|was|were)\b|['’]s|.*\b(?:cost|charge|pay|owe|spend)\b)/gi],
+  ["duration", /\bhow (?:long|often|soon)\b/gi],
+  [
+    "quantity",
+    /\bhow (?:much|many)\b|\bhow (?=(?:far|old|big|tall|high|wide|deep|heavy|fast)\b)/gi,
+  ],
+  ["time", /\bwhat time\b/gi],
+  ["date", /(?:^|, )(?:\w+ )?when\b|\bwhen\W*$|\b(?:what|which) (?:day|date|month|year)\b/gi],
+  ["person", /(?:^|, )(?:\w+ )?who(?:m|se)?\b|\bwhom?\W*$/gi],
+  ["place", /(?:^|, )(?:\w+ )?where\b|\bwhere\W*$/gi],
+];
+
+/** Nouns that name a type of value and nothing else. */
+const TYPE_NOUNS = new Map<string, ValueType>([
+  ["number", "identifier"],
+  ["code", "identifier"],
+  ["name", "name"],
+  ["date", "date"],
+  ["cost", "price"],
+  ["price", "price"],
+  ["amount", "quantity"],
+  ["percentage", "quantity"],
+  ["email", "email"],
+]);
+const IDENTIFIER_NOUNS = new Set(["password", "pin", "reference", "ref"]);
+/** WordNet categories, by which "rent" asks for a price and "temperature" for a quantity. */
+const NOUN_CATEGORIES: [ValueType, string[]][] = [
+  ["price", ["cost", "fund", "charge", "income"]],
+  ["quantity", ["magnitude", "magnitude_relation", "physical_property"]],
+];
+const FRAMING_LEMMAS = new Set(["be", "do", "have", "kind", "type", "sort"]);
+
+export function parseQuestion(models: LanguageModels, text: string): ParsedQuestion {
+  const [phrase] = QUESTION_PHRASES.flatMap(([type, pattern]) =>
+    findMatchRanges(text, pattern).map((range) => ({ ...range, type })),
+  );
+  const { tokens } = models.analyzeText(text);
+  const askedNoun = !phrase || phrase.type === "person" ? findAskedNoun(tokens) : null;
+  const valueType = phrase?.type ?? (askedNoun && getNounValueType(models, askedNoun));
+  const termTokens = excludeRanges(tokens, phrase ? [phrase] : []).filter(isTerm);
+  const askedToken = askedNoun && (findQualifier(tokens, askedNoun) ?? askedNoun);
+  const terms = termTokens.map((token, index): QuestionTerm => {
+    return {
+      ...token,
+      isAsked: token === askedToken,
+      weight: models.getWordRarity(token.lemma),
+      thesaurusKeys: [
+        token.lemma,
+        `${termTokens[index - 1]?.word ?? ""}_${token.lemma}`,
+        `${token.word}_${termTokens[index + 1]?.lemma ?? ""}`,
+      ],
+      isImpliedByValue:
+        TYPE_NOUNS.get(token.lemma) === valueType ||
+        (token === askedNoun && (valueType === null || valueType === "quantity")),
+    };
+  });
+  return { terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };
+}
+
+function isTerm(token: Token): boolean {
+  return token.isContent && !FRAMING_LEMMAS.has(token.lemma);
+}
+
+/** Returns the head of the noun phrase after "what", "which" or "who is", or of bare key words. */
+function findAskedNoun(tokens: Token[]): Token | null {
+  const pronounIndex = tokens.findIndex(({ word }) => ["what", "which", "who"].includes(word));
+  if (pronounIndex === -1 && !tokens[0]?.isContent) return null;
+  const remainder = dropWhile(
+    tokens.slice(pronounIndex + 1),
+    (token) => !isTerm(token) && (token.partOfSpeech !== "AUX" || token.lemma === "be"),
+  );
+  const phrase = takeWhile(
+    remainder,
+    ({ isContent, partOfSpeech, word }, index) =>
+      ["'s", "-"].includes(word) ||
+      // The tagger reads a noun such as "make" or "reading" as a verb where no verb can stand.
+      (isContent && (partOfSpeech !== "VERB" || isClauseEnd(remainder[index + 1]))),
+  );
+  if (
+    remainder[0] !== tokens[pronounIndex + 1] &&
+    remainder[phrase.length]?.partOfSpeech === "VERB"
+  ) {
+    // In "What are the parents raising money for?" the phrase is the subject.
+    return null;
+  }
+  // "What colour paint" asks for the colour.
+  const head = phrase.find(({ lemma }) => /^(?:colou?r|size)$/.test(lemma)) ?? phrase.at(-1);
+  return head && (isNoun(head) || head.partOfSpeech === "VERB") ? head : null;
+}
+
+function findQualifier(tokens: Token[], askedNoun: Token): Token | null {
+  const previous = tokens[tokens.indexOf(askedNoun) - 1];
+  return TYPE_NOUNS.has(askedNoun.lemma) && previous?.isContent ? previous : null;
+}
+
+function isClauseEnd(token: Token | undefined): boolean {
+  return !token || token.partOfSpeech === "PUNCT" || token.partOfSpeech === "AUX";
+}
+
+function getNounValueType(models: LanguageModels, { lemma }: Token): ValueType | null {
+  if (IDENTIFIER_NOUNS.has(lemma)) return "identifier";
+  const [mainCategories] = models.lookUpWord(lemma).categories;
+  const [categoryType] =
+    NOUN_CATEGORIES.find(([, names]) => names.some((name) => mainCategories?.has(name))) ?? [];
+  return TYPE_NOUNS.get(lemma) ?? categoryType ?? null;
+}
