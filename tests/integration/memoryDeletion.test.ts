@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { milliseconds } from "date-fns";
 import { range } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { connectObjectStore } from "../../dev/backend/objectStoreServer";
 import { COLLECTIONS } from "../../domain/collections";

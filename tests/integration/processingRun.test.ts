@@ -179,6 +179,17 @@ describe("concurrent changes", () => {
     expect(await listMemoryContent(memory)).toEqual([]);
   });
 
+  it("removes what a failed delivery left of a memory that is now deleted", async () => {
+    const { memory, extractUnit, deliverTask } = await createFixture(2);
+    extractUnit.mockRejectedValueOnce(new Error("OCR failed"));
+    await expect(deliverTask()).rejects.toThrow("OCR failed");
+    await deleteMemory(memory);
+
+    await deliverTask(1);
+
+    expect(await listMemoryContent(memory)).toEqual([]);
+  });
+
   it("stores nothing for an account deleted during extraction", async () => {
     const { memory, extractUnit, deliverTask } = await createFixture(1);
     extractUnit.mockImplementation(async () => {

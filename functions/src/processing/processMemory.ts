@@ -4,7 +4,6 @@ import { UserFacingError } from "../../../domain/errors";
 import type { Memory } from "../../../domain/memory";
 import { deleteMemoryChunks, replaceMemoryChunks } from "../chunks/memoryChunks";
 import { purgeMemoryContent } from "../deletion/deleteMemory";
-import type { MemoryKey } from "../memoryDocuments";
 import type { FunctionServices } from "../services";
 import { extractMemoryText } from "./extractMemoryText";
 import { MissingFileError } from "./mediaErrors";
@@ -28,27 +27,29 @@ export async function processMemory(
   services: FunctionServices,
   delivery: TaskDelivery,
 ): Promise<void> {
-  const { key, retryCount } = delivery;
-  const run = await startProcessingRun(services.firestore, delivery);
-  if (!run) return;
   try {
-    let isFinished = false;
-    while (!isFinished) {
-      const memory = await run.readMemory();
-      const outcome =
-        retryCount < MAX_ATTEMPT_COUNT
-          ? await runNextStep(services, run, memory)
-          : buildInterruptedOutcome(memory);
-      if (!outcome) continue;
-      if (outcome.status === "failed") {
-        await deleteMemoryChunks(services.firestore, key.memoryId);
-      }
-      isFinished = await run.finish(memory.revision, outcome);
-    }
+    const run = await startProcessingRun(services.firestore, delivery);
+    if (run) await processLatestRevision(services, run, delivery.retryCount);
   } catch (error) {
     if (!(error instanceof RunAbortedError)) throw error;
     // Chunks and page images are written outside transactions, so they can follow the deletion.
-    if (error.reason === "deleted") await purgeMemoryContent(services, key);
+    if (error.reason === "deleted") await purgeMemoryContent(services, delivery.key);
+  }
+}
+
+async function processLatestRevision(
+  services: FunctionServices,
+  run: ProcessingRun,
+  retryCount: number,
+): Promise<void> {
+  while (true) {
+    const memory = await run.readMemory();
+    const outcome =
+      retryCount < MAX_ATTEMPT_COUNT
+        ? await runNextStep(services, run, memory)
+        : buildInterruptedOutcome(memory);
+    if (outcome?.status === "failed") await deleteMemoryChunks(services.firestore, memory.id);
+    if (outcome && (await run.finish(memory.revision, outcome))) return;
   }
 }
 

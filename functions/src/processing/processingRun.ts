@@ -43,6 +43,7 @@ export function getLeaseReference(firestore: Firestore, key: MemoryKey): Documen
 /**
  * Returns null if the memory needs no processing, or if another task holds its lease: that task
  * continues until it has processed the latest revision. A task keeps the lease between deliveries.
+ * Rejects with RunAbortedError if the memory is deleted.
  */
 export async function startProcessingRun(
   firestore: Firestore,
@@ -52,7 +53,8 @@ export async function startProcessingRun(
   const runId = randomUUID();
   const isAcquired = await firestore.runTransaction(async (transaction) => {
     const memory = await readLiveMemory(firestore, transaction, key);
-    if (memory?.status !== "processing") return false;
+    if (!memory) throw new RunAbortedError("deleted");
+    if (memory.status !== "processing") return false;
     const lease = await transaction.get(leaseReference);
     if (lease.get("expiresAt") > deliveredAt && lease.get("taskId") !== taskId) return false;
     const expiresAt = deliveredAt + PROCESSING_TIMEOUT_SEC * 1000;
