@@ -20,7 +20,7 @@ const PRIVACY_TOPICS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: "sparkles-outline",
     title: "How it's read",
-    text: "Recordings, pictures, documents and questions are handled by software that we run ourselves on Google Cloud, and aren't used to train it. Searches never leave this device.",
+    text: "Recordings, pictures, documents and questions are handled by software that we run ourselves on Google Cloud, and aren't used to train it. Searches never leave this device. Reading an answer aloud uses your device's own speech service.",
   },
   {
     icon: "mail-outline",
