@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
-    backgroundColor: darkColors.scrim,
   },
   highlighted: { backgroundColor: darkColors.gold },
 });

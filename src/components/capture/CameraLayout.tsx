@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { darkColors } from "../../theme/colors";
-import { radii, spacing } from "../../theme/tokens";
+import { spacing } from "../../theme/tokens";
 import type { DeviceCamera, ViewfinderHandle } from "../../types/captureServices";
 import { AnnouncedText } from "../base/AnnouncedText";
 import { CameraButton } from "./CameraButton";
@@ -61,7 +61,7 @@ export function CameraLayout({
       {Viewfinder && <StatusBar style="light" />}
       <View style={styles.main}>
         {/* iOS crops the picture to the viewfinder's shape, so it does not extend under the controls. */}
-        <View style={[styles.viewfinder, { paddingTop: insets.top, paddingLeft: insets.left }]}>
+        <View style={styles.viewfinder}>
           {Viewfinder && (
             <Viewfinder
               ref={viewfinderRef}
@@ -70,16 +70,21 @@ export function CameraLayout({
               onError={onCameraError}
             />
           )}
-          <View style={styles.topBar}>
+          <View
+            style={[
+              styles.topBar,
+              { paddingTop: insets.top + spacing.xs, paddingLeft: insets.left + spacing.sm },
+            ]}
+          >
             <CameraButton icon="close" label="Close camera" onPress={onClose} />
-            <View style={styles.caption}>
-              <AnnouncedText
-                role="heading"
-                variant="secondaryStrong"
-                text={caption}
-                style={styles.captionText}
-              />
-            </View>
+
+            <AnnouncedText
+              role="heading"
+              variant="bodyStrong"
+              text={caption}
+              style={styles.caption}
+            />
+
             <CameraButton
               role="switch"
               aria-checked={isTorchOn}
@@ -91,7 +96,11 @@ export function CameraLayout({
           </View>
           {hasPageGuide && <PageGuide />}
         </View>
-        <View style={{ paddingLeft: insets.left }}>{pageStrip}</View>
+        {pageStrip && (
+          <View style={[isLandscape && styles.landscapeStrip, { paddingLeft: insets.left }]}>
+            {pageStrip}
+          </View>
+        )}
       </View>
       <CameraControls
         {...controlProps}
@@ -108,20 +117,15 @@ const styles = StyleSheet.create({
   landscape: { flexDirection: "row" },
   main: { flex: 1 },
   viewfinder: { flex: 1, overflow: "hidden", backgroundColor: darkColors.card },
+  landscapeStrip: { paddingBottom: spacing.md },
+  // The scrim also keeps the light status bar readable over white paper.
   topBar: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-  },
-  caption: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.xl,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
     backgroundColor: darkColors.scrim,
   },
-  captionText: { color: darkColors.text, textAlign: "center" },
+  caption: { flex: 1, color: darkColors.text, textAlign: "center" },
 });
