@@ -5,7 +5,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { noop } from "es-toolkit";
 import { useEffect } from "react";
 import { useForm, type Control } from "react-hook-form";
@@ -26,18 +26,22 @@ type DraftForm = EditorControls & { control: Control<DraftDetails> };
 export function useDraftForm(draft: CaptureDraft): DraftForm {
   const context = useCaptureContext();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const showWriteError = useShowWriteError();
   const { control, handleSubmit, subscribe } = useForm<DraftDetails>({
     resolver: zodResolver(draftDetailsSchema),
     defaultValues: { title: draft.title, area: draft.area },
   });
+  const mutationKey = ["saveDraft", draft.id];
   const {
     mutate,
     isPending,
     isSuccess,
+    reset: clearSaveError,
     error: saveError,
   } = useMutation({
+    mutationKey,
     mutationFn: (details: DraftDetails) => saveDraft(context, draft.id, details),
     onMutate() {
       // A page restored by the toast's Undo would not be in the saved memory.
@@ -52,6 +56,10 @@ export function useDraftForm(draft: CaptureDraft): DraftForm {
 
   useDraftExit(draft, !isSaving);
   usePreventRemove(isPending, noop);
+
+  // The error can name a page number, which is outdated once the pages change.
+  const pageIds = draft.pages.map(({ id }) => id).join();
+  useEffect(() => clearSaveError(), [clearSaveError, pageIds]);
 
   useEffect(
     () =>
@@ -69,11 +77,16 @@ export function useDraftForm(draft: CaptureDraft): DraftForm {
     navigation.dispatch(StackActions.replace("MemoryDetail", { memoryId: draft.id }));
   }, [isSuccess, isFocused, navigation, draft.id]);
 
+  const submitForm = handleSubmit((details) => {
+    // A second press can arrive before `isSaving` has disabled the button.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate(details);
+  });
+
   return {
     control,
     isSaving,
     errorMessage: saveError ? getUserMessage(saveError, SAVE_FAILURE_MESSAGE) : undefined,
     onBack: navigation.goBack,
-    onSave: () => void handleSubmit((details) => mutate(details))(),
+    onSave: () => void submitForm(),
   };
 }
