@@ -8,8 +8,6 @@ const INITIAL_DEVICE = {
   isMicrophoneBusy: false,
   audioMode: {} as Record<string, unknown>,
   recorder: null as SimulatedRecorder | null,
-  /** Simulated time, which a test adds to Date.now. */
-  clockOffsetMs: 0,
 };
 
 export const audioDevice = { ...INITIAL_DEVICE };
@@ -78,7 +76,7 @@ class SimulatedRecorder {
     const elapsedSec = isTimerRunning
       ? Math.min(requestedSec, this.timerRemainingSec)
       : requestedSec;
-    audioDevice.clockOffsetMs += elapsedSec * 1000;
+    jest.setSystemTime(Date.now() + elapsedSec * 1000);
     if (this.isRecording) this.currentTime += elapsedSec;
     if (isTimerRunning) this.timerRemainingSec -= elapsedSec;
     if (this.timerRemainingSec <= 0) await this.stop();

@@ -32,8 +32,7 @@ const LIMITS = [
 ] as const;
 
 beforeAll(() => {
-  const getRealTime = Date.now;
-  Date.now = () => getRealTime() + audioDevice.clockOffsetMs;
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   if (Platform.OS === "android") jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
 });
 
@@ -125,10 +124,11 @@ describe.each(LIMITS)("the $kind limit", ({ kind, limitSec, limitText }) => {
 
 it("stops natively at the limit while JavaScript timers do not run", async () => {
   const app = await startRecording();
+  const startTime = Date.now();
 
   await advanceTime(7_200);
 
-  expect(audioDevice.clockOffsetMs).toBe(1_800_000);
+  expect(Date.now() - startTime).toBe(1_800_000);
   expect(await waitUntilMemoryOpens(app)).toMatchObject({ kind: "voice" });
 });
 
@@ -220,7 +220,7 @@ it("recovers a recording at the launch after a crash", async () => {
   await screen.unmountAsync();
   const session = await createSession();
   await session.services.keyValueStore.multiSet(storedEntries as [string, string][]);
-  await session.services.fileStore.appendBytes(RECORDER_PATH, AUDIO_BYTES.subarray(0, -100));
+  await session.services.fileStore.appendBytes(RECORDER_PATH, AUDIO_BYTES.subarray(0, -1));
 
   await renderScreen(session, "Main");
 

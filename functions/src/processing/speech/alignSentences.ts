@@ -37,7 +37,7 @@ export function alignSentences(
       .map(({ text }) => text)
       .join(" "),
     start,
-    end: startFrames[index + 1] ?? runs.at(-1)?.end ?? utterance.end,
+    end: findSpeechEnd(runs, startFrames[index + 1] ?? utterance.end),
   }));
 }
 
@@ -70,6 +70,11 @@ function locateSpeechOffset(runs: SpeechRun[], speechOffset: number): number {
   if (nearbyRun) return nearbyRun.start;
   const run = runs.findLast((candidate) => candidate.speechOffset <= speechOffset);
   return run ? Math.round(run.start + speechOffset - run.speechOffset) : 0;
+}
+
+/** Returns `frameIndex`, or the start of the pause that precedes it. */
+function findSpeechEnd(runs: SpeechRun[], frameIndex: number): number {
+  return Math.min(frameIndex, runs.findLast(({ start }) => start < frameIndex)?.end ?? frameIndex);
 }
 
 /** Returns the nearest item within MAX_SNAP_FRAME_COUNT of `speechOffset`, if there is one. */

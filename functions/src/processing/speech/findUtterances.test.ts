@@ -6,7 +6,7 @@ import { convertSecondsToFrames, countFrames } from "./audioFormat";
 import { findUtterances } from "./findUtterances";
 
 it("puts every frame of speech in exactly one utterance of at most 20 s", () => {
-  const durationSec = fc.constantFrom(0.25, 0.5, 1, 1.1, 3, 19, 50);
+  const durationSec = fc.constantFrom(0.25, 0.5, 2, 2.1, 3, 19, 50);
   fc.assert(
     fc.property(fc.array(durationSec, { maxLength: 12 }), (durationsSec) => {
       const probabilities = buildSpeechProbabilities(...durationsSec);

@@ -5,7 +5,7 @@ const SPEECH_START_PROBABILITY = 0.5;
 const SPEECH_END_PROBABILITY = 0.3;
 const MIN_SPEECH_FRAME_COUNT = convertSecondsToFrames(0.2);
 // The recogniser tends to stop at a long pause and to repeat itself on long input.
-const MAX_PAUSE_FRAME_COUNT = convertSecondsToFrames(1);
+const MAX_PAUSE_FRAME_COUNT = convertSecondsToFrames(2);
 const MAX_UTTERANCE_FRAME_COUNT = convertSecondsToFrames(20);
 // At most half of MAX_PAUSE_FRAME_COUNT, so that padded utterances never overlap.
 const PADDING_FRAME_COUNT = convertSecondsToFrames(0.4);

@@ -1,32 +1,30 @@
 import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { InferenceSession, type Tensor } from "onnxruntime-node";
 
-/** Opens an ONNX file inside an installed package, given as `packageName/path/in/package`. */
-export function openModelSession(
-  modelPath: string,
-  threadCount: number,
-): Promise<InferenceSession> {
-  // require.resolve refuses files that a package's "exports" field does not list.
+/** Reads `packageName/path/in/package`, which require.resolve refuses unless it is exported. */
+export function readModelFile(modelPath: string): Promise<Uint8Array> {
   const installedPath = require.resolve
     .paths(modelPath)
     ?.map((directory) => path.join(directory, modelPath))
     .find(existsSync);
   if (!installedPath) throw new Error(`modelPath=${modelPath} is not installed`);
-  return InferenceSession.create(installedPath, {
+  return readFile(installedPath);
+}
+
+export function openModelSession(
+  model: Uint8Array,
+  threadCount: number,
+): Promise<InferenceSession> {
+  return InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
     interOpNumThreads: 1,
     // Input lengths vary, so memory kept for reuse only adds to the peak.
     enableCpuMemArena: false,
     enableMemPattern: false,
-    extra: {
-      session: {
-        // Lets constant folding dequantise weights once, at load, instead of on every run.
-        disable_quant_qdq: "1",
-        intra_op: { allow_spinning: "0" },
-      },
-    },
+    extra: { session: { intra_op: { allow_spinning: "0" } } },
   });
 }
 

@@ -74,12 +74,12 @@ it.each([
 });
 
 it("neither drops nor repeats speech at a segment boundary, in any order of units", async () => {
-  // Loud hum up to 9:47 leaves only the voice note's own pauses for the cut.
-  const hum = ["-f", "lavfi", "-i", "sine=frequency=300:sample_rate=16000:duration=587"];
-  const audioPath = await encodeFixture("long.aac", [
-    ...[...hum, "-i", WAV_PATH],
-    ...["-filter_complex", "concat=v=0:a=1", "-aac_coder", "fast"],
-  ]);
+  // A loud tone fills the first 9:42, so the only pause to cut in is inside the voice note.
+  const tone = readFileSync(
+    await encodeFixture("tone.aac", ["-f", "lavfi", "-i", "sine=sample_rate=16000", "-t", "8.256"]),
+  );
+  const speech = readFileSync(await encodeFixture("speech.aac", ["-ss", "0.6", "-i", WAV_PATH]));
+  const audioPath = writeFixture(Buffer.concat([...Array(70).fill(tone), speech]));
   const extractor = await openRecordingExtractor(audioPath);
   onTestFinished(() => extractor.close());
 
@@ -90,7 +90,7 @@ it("neither drops nor repeats speech at a segment boundary, in any order of unit
   expect([...findPhrases(first.sections)!, ...findPhrases(second.sections)!]).toEqual(
     Object.keys(SENTENCE_STARTS),
   );
-  expect(second.sections.at(-1)?.spans.at(-1)?.startSec).toBeCloseTo(587 + 14.5, 0);
+  expect(second.sections.at(-1)?.spans.at(-1)?.startSec).toBeCloseTo(70 * 8.32 + 13.9, 0);
 });
 
 it.each([

@@ -4,7 +4,7 @@ import { buildParagraphs } from "./buildParagraphs";
 import { decodeFrames, decodeRange } from "./decodeAudio";
 import { findUtterances } from "./findUtterances";
 import { planSegments } from "./planSegments";
-import { openSpeechRecognizer } from "./speechRecognizer";
+import { openSpeechRecognizer } from "./moonshine/speechRecognizer";
 import { transcribeUtterance, type RecognizedRange } from "./transcribeUtterance";
 import { openVoiceActivityDetector } from "./voiceActivityDetector";
 

@@ -9,7 +9,7 @@ import {
   type FrameRange,
 } from "./audioFormat";
 import { findSpeechRuns, splitAtPause } from "./findUtterances";
-import type { SpeechRecognizer } from "./speechRecognizer";
+import type { SpeechRecognizer } from "./moonshine/speechRecognizer";
 
 // Speech has about 15 characters a second. Half of that means that the model skipped a part.
 const MIN_CHARACTERS_PER_SECOND = 7;

@@ -1,10 +1,11 @@
 import { Tensor } from "onnxruntime-node";
 
-import { computeEnergy, SAMPLE_RATE } from "./audioFormat";
+import { computeEnergy, SAMPLE_RATE } from "../audioFormat";
+import { getOutput, openModelSession, readModelFile } from "../openModelSession";
 import { generateTokenIds } from "./generateTokenIds";
-import { getOutput, openModelSession } from "./openModelSession";
+import { ENCODER_PATH, MAX_TOKEN_COUNT } from "./modelProperties";
+import { openTokenDecoder } from "./tokenDecoder";
 
-const MODEL_DIRECTORY = "@moonshine-ai/moonshine-js/dist/model/tiny/quantized";
 const THREAD_COUNT = 2;
 // Fast speech is about 6 tokens a second; output past this limit is the model repeating itself.
 const MAX_TOKENS_PER_SECOND = 9;
@@ -19,22 +20,19 @@ export type SpeechRecognizer = {
 
 export async function openSpeechRecognizer(): Promise<SpeechRecognizer> {
   const { default: tokenizer } = await import("llama-tokenizer-js");
-  const encoder = await openModelSession(`${MODEL_DIRECTORY}/encoder_model.onnx`, THREAD_COUNT);
-  const decoder = await openModelSession(
-    `${MODEL_DIRECTORY}/decoder_model_merged.onnx`,
-    THREAD_COUNT,
-  );
+  const encoder = await openModelSession(await readModelFile(ENCODER_PATH), THREAD_COUNT);
+  const decoder = await openTokenDecoder(THREAD_COUNT);
   return {
     async recognizeSpeech(samples) {
       const input = new Tensor(normalizeLevel(samples), [1, samples.length]);
       const outputs = await encoder.run({ input_values: input });
-      const encodedAudio = getOutput(outputs, "last_hidden_state");
+      const decodeStep = await decoder.startDecoding(getOutput(outputs, "last_hidden_state"));
       const maxTokenCount = (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND;
-      const tokenIds = await generateTokenIds(decoder, encodedAudio, maxTokenCount);
+      const tokenIds = await generateTokenIds(decodeStep, Math.min(maxTokenCount, MAX_TOKEN_COUNT));
       return tokenizer.decode(tokenIds).replace(/\s+/g, " ").trim();
     },
     async close() {
-      await Promise.all([encoder.release(), decoder.release()]);
+      await Promise.all([encoder.release(), decoder.close()]);
     },
   };
 }
