@@ -1,20 +1,15 @@
 import { getLineAngle, getLineLength, rotatePoint, type LineRegion, type Point } from "./geometry";
 import type { GrayImage } from "./grayImage";
+import { normalizeContrast } from "./normalizeContrast";
 
 /** The input height of the PP-OCRv4 recognizer. */
 const CROP_HEIGHT = 48;
 const MIN_CROP_WIDTH = 16;
-const STRETCH = 1;
-const NORMALIZE = 1;
-const MIN_CONTRAST = 32;
 
-/** Straightens a line into an upright image, CROP_HEIGHT high, with its contrast stretched. */
+/** Straightens a line into an upright image, CROP_HEIGHT high, of black text on white. */
 export function cropLine(page: GrayImage, region: LineRegion): GrayImage {
   const sampleSize = region.height / CROP_HEIGHT;
-  const width = Math.max(
-    MIN_CROP_WIDTH,
-    Math.round((STRETCH * getLineLength(region)) / sampleSize),
-  );
+  const width = Math.max(MIN_CROP_WIDTH, Math.round(getLineLength(region) / sampleSize));
   const down = rotatePoint({ x: 0, y: sampleSize }, getLineAngle(region));
   const pixels = new Uint8Array(width * CROP_HEIGHT);
   for (let column = 0; column < width; column++) {
@@ -24,7 +19,7 @@ export function cropLine(page: GrayImage, region: LineRegion): GrayImage {
       pixels[row * width + column] = sampleBilinear(page, x + offset * down.x, y + offset * down.y);
     }
   }
-  return { pixels: NORMALIZE ? stretchContrast(pixels) : pixels, width, height: CROP_HEIGHT };
+  return normalizeContrast({ pixels, width, height: CROP_HEIGHT });
 }
 
 /** `fraction` is in [0, 1), and the vertices are evenly spaced. */
@@ -54,15 +49,4 @@ function sampleBilinear({ pixels, width, height }: GrayImage, x: number, y: numb
 
 function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
-}
-
-function stretchContrast(pixels: Uint8Array): Uint8Array {
-  let darkest = 255;
-  let lightest = 0;
-  for (const value of pixels) {
-    darkest = Math.min(darkest, value);
-    lightest = Math.max(lightest, value);
-  }
-  const gain = 255 / Math.max(lightest - darkest, MIN_CONTRAST);
-  return pixels.map((value) => 255 - (lightest - value) * gain);
 }

@@ -1,20 +1,43 @@
 import { meanBy } from "es-toolkit";
 
 import { fitLineRegions } from "./fitLineRegions";
-import type { LineRegion, Point } from "./geometry";
-import { resizeImage, type GrayImage } from "./grayImage";
+import { rotatePoint, type LineRegion, type Point } from "./geometry";
+import { resizeImage, rotateImage, type GrayImage } from "./grayImage";
 import { loadPaddleModels } from "./paddleModels";
 
-const DETECTION_PIXEL_COUNT = 600_000;
-const MAX_UPSCALE = 1.5;
+/** The detector's time and memory grow with its input. */
+const MAX_INPUT_PIXEL_COUNT = 1_800_000;
 const DETECTOR_STRIDE = 32;
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_COMPONENT_PROBABILITY = 0.55;
 const MIN_COMPONENT_PIXEL_COUNT = 10;
 
-/** Finds the text lines of a page. Each may be upside down. */
-export async function detectLines(page: GrayImage): Promise<LineRegion[]> {
-  const scale = Math.min(Math.sqrt(DETECTION_PIXEL_COUNT / page.pixels.length), MAX_UPSCALE);
+/**
+ * Runs the detector on `page`, resized by `scale` and turned so that text at `textAngle` is level.
+ * The lines are in the coordinates of `page`, and may be upside down.
+ */
+export async function detectLines(
+  page: GrayImage,
+  scale: number,
+  textAngle: number,
+): Promise<LineRegion[]> {
+  if (textAngle === 0) return detectLevelLines(page, scale);
+  const levelPage = await rotateImage(page, -textAngle);
+
+  function mapToPage({ x, y }: Point): Point {
+    const offset = rotatePoint(
+      { x: x - levelPage.width / 2, y: y - levelPage.height / 2 },
+      textAngle,
+    );
+    return { x: offset.x + page.width / 2, y: offset.y + page.height / 2 };
+  }
+
+  const regions = await detectLevelLines(levelPage, scale);
+  return regions.map((region) => ({ ...region, centerline: region.centerline.map(mapToPage) }));
+}
+
+async function detectLevelLines(page: GrayImage, requestedScale: number): Promise<LineRegion[]> {
+  const scale = Math.min(requestedScale, Math.sqrt(MAX_INPUT_PIXEL_COUNT / page.pixels.length));
   const width = roundToStride(page.width * scale);
   const height = roundToStride(page.height * scale);
   const { runDetector } = await loadPaddleModels();

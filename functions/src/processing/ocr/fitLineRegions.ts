@@ -1,12 +1,20 @@
 import { clamp, maxBy, meanBy, minBy, range, sumBy } from "es-toolkit";
 
-import { rotatePoint, type LineRegion, type Point } from "./geometry";
+import {
+  getEndpoints,
+  getLineAngle,
+  getLineLength,
+  rotatePoint,
+  type LineRegion,
+  type Point,
+} from "./geometry";
 
 type PrincipalAxis = { angle: number; elongation: number };
 
 /** The detector marks a shrunken core of each line; this is DBNet's factor for growing it back. */
 const UNCLIP_RATIO = 2.2;
-const END_RATIO = 1;
+/** The core often stops short of a quote, a full stop or a currency sign. */
+const END_MARGIN_RATIO = 1.4;
 /** Below this ratio of length to thickness, a component's shape does not give its direction. */
 const MIN_RELIABLE_ELONGATION = 4;
 const SEGMENT_LENGTH_IN_THICKNESSES = 10;
@@ -18,12 +26,22 @@ const SEGMENT_LENGTH_IN_THICKNESSES = 10;
 export function fitLineRegions(components: Point[][], pixelSize: number): LineRegion[] {
   const axes = components.map(computePrincipalAxis);
   const pageAngle = computeDominantAngle(axes);
-  return components.map((points, index) => {
+  const regions = components.map((points, index) => {
     const { angle, elongation } = axes[index]!;
     if (elongation < MIN_RELIABLE_ELONGATION) return fitLineRegion(points, pageAngle, pixelSize);
     const alignedAngle = Math.cos(angle - pageAngle) < 0 ? angle + Math.PI : angle;
     return fitLineRegion(points, alignedAngle, pixelSize);
   });
+  return regions.filter((region) => !regions.some((other) => isFragmentOf(region, other)));
+}
+
+/** A piece that broke off a line's core would be read twice. */
+function isFragmentOf(fragment: LineRegion, line: LineRegion): boolean {
+  if (getLineLength(fragment) >= getLineLength(line)) return false;
+  const center = computeCentroid(fragment.centerline);
+  const [start] = getEndpoints(line);
+  const offset = rotatePoint({ x: center.x - start.x, y: center.y - start.y }, -getLineAngle(line));
+  return offset.x > 0 && offset.x < getLineLength(line) && Math.abs(offset.y) < line.height / 3;
 }
 
 function computePrincipalAxis(points: Point[]): PrincipalAxis {
@@ -65,7 +83,9 @@ function fitLineRegion(points: Point[], angle: number, pixelSize: number): LineR
   const vertexCount = 2 * segmentCount + 1;
   const centerline = range(vertexCount).map((index) => {
     const x =
-      left - margin * END_RATIO + ((length + 2 * margin * END_RATIO) * index) / (vertexCount - 1);
+      left -
+      margin * END_MARGIN_RATIO +
+      ((length + 2 * margin * END_MARGIN_RATIO) * index) / (vertexCount - 1);
     return rotatePoint({ x, y: interpolateY(knots, x) }, angle);
   });
   return { centerline, height: thickness + 2 * margin };

@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 import { UserFacingError } from "../../../../domain/errors";
 import { MAX_IMAGE_PIXEL_COUNT } from "../../../../domain/limits";
@@ -28,8 +28,17 @@ export async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
 }
 
 export function resizeImage(image: GrayImage, width: number, height: number): Promise<GrayImage> {
-  const raw = { width: image.width, height: image.height, channels: 1 } as const;
-  return renderGrayImage(sharp(image.pixels, { raw }).resize(width, height, { fit: "fill" }));
+  return renderGrayImage(openGrayImage(image).resize(width, height, { fit: "fill" }));
+}
+
+/** Rotates clockwise about the centre by `angle` radians, on a canvas that grows to fit. */
+export function rotateImage(image: GrayImage, angle: number): Promise<GrayImage> {
+  const degrees = (angle * 180) / Math.PI;
+  return renderGrayImage(openGrayImage(image).rotate(degrees, { background: "gray" }));
+}
+
+function openGrayImage({ pixels, width, height }: GrayImage): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 
 async function readDisplayedSize(bytes: Uint8Array): Promise<{ width: number; height: number }> {
@@ -37,7 +46,7 @@ async function readDisplayedSize(bytes: Uint8Array): Promise<{ width: number; he
   return metadata.autoOrient;
 }
 
-async function renderGrayImage(pipeline: ReturnType<typeof sharp>): Promise<GrayImage> {
+async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }

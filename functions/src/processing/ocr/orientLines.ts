@@ -1,7 +1,7 @@
-import { orderBy, partition, sumBy } from "es-toolkit";
+import { orderBy, sumBy } from "es-toolkit";
 
 import { cropLine } from "./cropLine";
-import { getLineAngle, getLineLength, reverseLine, type LineRegion } from "./geometry";
+import { getLineLength, groupByDirection, reverseLine, type LineRegion } from "./geometry";
 import type { GrayImage } from "./grayImage";
 import { readWithPaddle } from "./readWithPaddle";
 import { computeMeanConfidence, type Word } from "./word";
@@ -9,22 +9,16 @@ import { computeMeanConfidence, type Word } from "./word";
 const SAMPLE_LINE_COUNT = 4;
 const SAMPLE_VERTEX_COUNT = 5;
 /** Text that reads this well is not upside down, so the reverse is not tried. */
-const MIN_UPRIGHT_CONFIDENCE = 0.95;
+const MIN_UPRIGHT_CONFIDENCE = 0.9;
 
-/** Points every line in its reading direction. Lines across the page are decided one by one. */
+/** Points every line in its reading direction, by reading a few of them both ways. */
 export async function orientLines(page: GrayImage, regions: LineRegion[]): Promise<LineRegion[]> {
-  const sorted = orderBy(regions, [(region) => getLineLength(region) / region.height], ["desc"]);
-  const [longest] = sorted;
-  if (!longest) return [];
-  const [parallel, perpendicular] = partition(
-    sorted,
-    (region) => Math.cos(getLineAngle(region) - getLineAngle(longest)) > Math.SQRT1_2,
-  );
-  return [...(await orientGroup(page, parallel)), ...(await orientLines(page, perpendicular))];
+  const groups = groupByDirection(regions, (region) => region);
+  return (await Promise.all(groups.map((group) => orientGroup(page, group)))).flat();
 }
 
 async function orientGroup(page: GrayImage, regions: LineRegion[]): Promise<LineRegion[]> {
-  const samples = regions
+  const samples = orderBy(regions, [(region) => getLineLength(region) / region.height], ["desc"])
     .slice(0, SAMPLE_LINE_COUNT)
     .map((region) => ({ ...region, centerline: region.centerline.slice(0, SAMPLE_VERTEX_COUNT) }));
   const forwardWords = await readSamples(page, samples);
@@ -34,12 +28,10 @@ async function orientGroup(page: GrayImage, regions: LineRegion[]): Promise<Line
 }
 
 async function readSamples(page: GrayImage, samples: LineRegion[]): Promise<Word[]> {
-  const readings = await Promise.all(
-    samples.map((sample) => readWithPaddle(cropLine(page, sample))),
-  );
+  const readings = await readWithPaddle(samples.map((sample) => cropLine(page, sample)));
   return readings.flat();
 }
 
 function scoreWords(words: Word[]): number {
-  return sumBy(words, (word) => word.text.length * word.confidence ** 4);
+  return sumBy(words, (word) => word.text.length * word.confidence ** 2);
 }

@@ -1,10 +1,10 @@
 import { readFile } from "node:fs/promises";
-import { availableParallelism } from "node:os";
 
 import { once } from "es-toolkit";
 import type { InferenceSession } from "onnxruntime-node";
 
 import type { GrayImage } from "./grayImage";
+import { THREAD_COUNT } from "./threadCount";
 
 /** Returns the model's only output, flattened. */
 type ImageModel = (image: GrayImage) => Promise<Float32Array>;
@@ -18,11 +18,10 @@ type PaddleModels = {
   alphabet: string[];
 };
 
-const MAX_THREAD_COUNT = 2;
 const CHANNEL_COUNT = 3;
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
+  intraOpNumThreads: THREAD_COUNT,
   // A spinning thread would take the core that the Tesseract worker needs.
   extra: { session: { intra_op: { allow_spinning: "0" }, set_denormal_as_zero: "1" } },
 };
@@ -34,7 +33,8 @@ export const loadPaddleModels = once(async (): Promise<PaddleModels> => {
   return {
     runDetector: await loadImageModel(paths.detectionPath),
     runRecognizer: await loadImageModel(paths.recognitionPath),
-    alphabet: ["", ...dictionary.split("\n"), " "],
+    // NFKC turns the full-width forms of Latin letters and punctuation into the usual ones.
+    alphabet: ["", ...dictionary.normalize("NFKC").split("\n"), " "],
   };
 });
 

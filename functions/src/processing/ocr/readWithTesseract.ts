@@ -16,6 +16,9 @@ export type Language = "eng" | (typeof ACCENTED_LANGUAGES)[number];
 /** Every page needs these workers, so they stay loaded. Other languages start one for each call. */
 const RESIDENT_WORKER_COUNTS: Partial<Record<Language, number>> = { eng: THREAD_COUNT, fra: 1 };
 
+/** Clears the name of a word list that the Italian model asks for and its package lacks. */
+const TESSERACT_CONFIG = "user_words_suffix ";
+
 const loadResidentWorkers = memoize((language: Language): Promise<Worker[]> =>
   Promise.all(range(RESIDENT_WORKER_COUNTS[language] ?? 0).map(() => startWorker(language))),
 );
@@ -33,12 +36,17 @@ async function startWorker(language: Language): Promise<Worker> {
   const { createWorker, OEM, PSM } = (await import("tesseract.js")).default;
   const packageDirectory = path.dirname(require.resolve(`@tesseract.js-data/${language}`));
   const worker = await new Promise<Worker>((resolve, reject) => {
-    createWorker(language, OEM.LSTM_ONLY, {
-      langPath: path.join(packageDirectory, "4.0.0_best_int"),
-      cacheMethod: "none",
-      // Without a handler, tesseract.js throws a job's error outside any promise.
-      errorHandler: reject,
-    }).then(resolve, reject);
+    createWorker(
+      language,
+      OEM.LSTM_ONLY,
+      {
+        langPath: path.join(packageDirectory, "4.0.0_best_int"),
+        cacheMethod: "none",
+        // Without a handler, tesseract.js throws a job's error outside any promise.
+        errorHandler: reject,
+      },
+      TESSERACT_CONFIG,
+    ).then(resolve, reject);
   });
   await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: "0" });
   return worker;

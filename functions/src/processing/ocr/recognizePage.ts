@@ -1,36 +1,63 @@
-import { clamp, round, sortBy } from "es-toolkit";
+import { clamp, Mutex, round } from "es-toolkit";
 
 import type { Quad, TextSection, TextSpan } from "../../../../domain/textSection";
-import { cropLine } from "./cropLine";
-import { detectLines } from "./detectLines";
-import { getCorners, getLineAngle, rotatePoint } from "./geometry";
-import { decodeImage } from "./grayImage";
-import { orientLines } from "./orientLines";
-import { readWithPaddle } from "./readWithPaddle";
-import { computeMeanConfidence, joinWords } from "./word";
+import { arrangeLines, type Paragraph } from "./arrangeLines";
+import { findLines } from "./findLines";
+import { getCorners, type LineRegion } from "./geometry";
+import { decodeImage, type GrayImage } from "./grayImage";
+import { readLines } from "./readLines";
+import { restoreAccents } from "./restoreAccents";
+import { selectLegibleLines } from "./selectLegibleLines";
 
 export type RecognizedPage = Pick<TextSection, "text" | "spans" | "isUnclear">;
 
-const MIN_LINE_CONFIDENCE = 0.6;
+// One page occupies every thread, so running two at once would only double the memory.
+const pageMutex = new Mutex();
 
+/**
+ * Reads the text of a photo or scan, with one span for each line. Rows are separated by a line
+ * break, paragraphs and columns by a blank line. Throws UserFacingError if `image` cannot be
+ * decoded or exceeds MAX_IMAGE_PIXEL_COUNT.
+ */
 export async function recognizePage(image: Uint8Array): Promise<RecognizedPage> {
-  const page = await decodeImage(image);
-  const regions = await orientLines(page, await detectLines(page));
-  const angle = regions[0] ? getLineAngle(regions[0]) : 0;
+  await pageMutex.acquire();
+  try {
+    const page = await decodeImage(image);
+    const regions = await findLines(page);
+    const textLines = await restoreAccents(await readLines(page, regions));
+    const { lines, isUnclear } = selectLegibleLines(textLines);
+    return { ...composeText(arrangeLines(lines), page), isUnclear };
+  } finally {
+    pageMutex.release();
+  }
+}
+
+function composeText(paragraphs: Paragraph[], page: GrayImage): Omit<RecognizedPage, "isUnclear"> {
   const spans: TextSpan[] = [];
   let text = "";
-  for (const region of sortBy(regions, [(line) => rotatePoint(line.centerline[0]!, -angle).y])) {
-    const words = await readWithPaddle(cropLine(page, region));
-    const confidence = round(computeMeanConfidence(words), 2);
-    if (confidence < MIN_LINE_CONFIDENCE) continue;
-    if (text !== "") text += "\n";
-    const start = text.length;
-    text += joinWords(words);
-    const quad: Quad = getCorners(region).map(({ x, y }) => [
-      round(clamp(x / page.width, 0, 1), 4),
-      round(clamp(y / page.height, 0, 1), 4),
-    ]);
-    spans.push({ start, end: text.length, confidence, quad });
+  let separator = "";
+  for (const paragraph of paragraphs) {
+    for (const row of paragraph) {
+      for (const line of row) {
+        text += separator + line.text;
+        spans.push({
+          start: text.length - line.text.length,
+          end: text.length,
+          confidence: round(line.confidence, 2),
+          quad: buildQuad(line.region, page),
+        });
+        separator = " ";
+      }
+      separator = "\n";
+    }
+    separator = "\n\n";
   }
-  return { text, spans, isUnclear: spans.length < regions.length / 2 };
+  return { text, spans };
+}
+
+function buildQuad(region: LineRegion, page: GrayImage): Quad {
+  return getCorners(region).map(({ x, y }) => [
+    round(clamp(x / page.width, 0, 1), 4),
+    round(clamp(y / page.height, 0, 1), 4),
+  ]);
 }

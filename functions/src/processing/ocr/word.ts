@@ -1,4 +1,7 @@
-import { sumBy } from "es-toolkit";
+import { deburr, sumBy } from "es-toolkit";
+
+import type { LineRegion } from "./geometry";
+import type { GrayImage } from "./grayImage";
 
 export type Word = {
   text: string;
@@ -9,11 +12,20 @@ export type Word = {
   right: number;
 };
 
+export type TextLine = { region: LineRegion; crop: GrayImage; words: Word[] };
+
 export function joinWords(words: Word[]): string {
   return words.map((word) => word.text).join(" ");
 }
 
-export function countCharacters(words: Word[]): number {
+/** Drops spaces, punctuation, accents and case. */
+export function reduceToBaseCharacters(words: Word[]): string {
+  return deburr(joinWords(words))
+    .toLowerCase()
+    .replace(/[^a-z\d]/g, "");
+}
+
+function countCharacters(words: Word[]): number {
   return sumBy(words, (word) => word.text.length);
 }
 

@@ -1,0 +1,28 @@
+import { correctNumberSpacing } from "./correctNumberSpacing";
+import { decodeCharacters, type Character } from "./decodeCharacters";
+import { spellWord } from "./spellWord";
+import { splitIntoWords } from "./splitIntoWords";
+import type { Word } from "./word";
+
+/** Turns the recognizer's output for a crop that is `cropWidth` pixels wide into words. */
+export function decodeWords(
+  probabilities: Float32Array,
+  alphabet: string[],
+  cropWidth: number,
+): Word[] {
+  const stepWidth = cropWidth / (probabilities.length / alphabet.length);
+  const lineCharacters = correctNumberSpacing(decodeCharacters(probabilities, alphabet));
+  return splitIntoWords(lineCharacters).map((characters) => ({
+    text: spellWord(characters),
+    confidence: computeWordConfidence(characters),
+    left: characters[0]!.step * stepWidth,
+    right: (characters.at(-1)!.step + 1) * stepWidth,
+  }));
+}
+
+/** Punctuation is left out: it shares its probability with its full-width form. */
+function computeWordConfidence(characters: Character[]): number {
+  const alphanumerics = characters.filter(({ text }) => /[\p{L}\d]/u.test(text));
+  const ratedCharacters = alphanumerics.length > 0 ? alphanumerics : characters;
+  return Math.min(...ratedCharacters.map(({ probability }) => probability));
+}
