@@ -25,7 +25,7 @@ export function reduceToBaseCharacters(words: Word[]): string {
     .replace(/[^a-z\d]/g, "");
 }
 
-function countCharacters(words: Word[]): number {
+export function countCharacters(words: Word[]): number {
   return sumBy(words, (word) => word.text.length);
 }
 
