@@ -9,7 +9,7 @@ import { createInMemoryKeyValueStore } from "./inMemoryKeyValueStore";
 import { createInMemoryObjectStore, type InMemoryObjectStore } from "./inMemoryObjectStore";
 import { createInMemorySqlDatabaseProvider } from "./inMemorySqlDatabaseProvider";
 
-export type FakeBackend = { documentStore: FakeDocumentStore; objectStore: InMemoryObjectStore };
+type FakeBackend = { documentStore: FakeDocumentStore; objectStore: InMemoryObjectStore };
 
 export type FakeLibraryServices = LibraryServices & {
   backend: FakeBackend;

@@ -31,7 +31,7 @@ export type PageObserver = { onUpdate(update: PageUpdate): void; onError(error: 
 export type DocumentAddress = { collectionName: string; userId: string; id: string };
 
 /** `set` creates or replaces the document; `update` changes only the given fields. */
-export type DocumentWrite = { type: "set" | "update"; fields: DocumentFields };
+type DocumentWrite = { type: "set" | "update"; fields: DocumentFields };
 
 export type TransactionOutcome<Result> = { write: DocumentWrite | null; result: Result };
 

@@ -15,7 +15,7 @@ const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 // The purge deletes a file that has no memory, so an old upload is repeated well before that age.
 const UPLOAD_LIFETIME_MS = (ABANDONED_UPLOAD_AGE_DAYS / 2) * millisecondsInDay;
 
-export type MediaUploader = (store: EntryStore<Memory>, entry: LiveEntry<Memory>) => Promise<void>;
+type MediaUploader = (store: EntryStore<Memory>, entry: LiveEntry<Memory>) => Promise<void>;
 
 /** Returns a function that uploads the files that the server needs before the entry is committed. */
 export function createMediaUploader(context: SyncContext): MediaUploader {

@@ -13,7 +13,7 @@ export type EntryTransition<T> = {
 };
 
 /** Stores one collection's entries as JSON, one AsyncStorage key each. */
-export type EntryStorage<T> = {
+type EntryStorage<T> = {
   listIds(): Promise<string[]>;
   /** Rejects if the entry is unreadable. */
   readEntry(id: string): Promise<Entry<T> | null>;

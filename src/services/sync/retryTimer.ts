@@ -1,7 +1,7 @@
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export type RetryTimer = {
+type RetryTimer = {
   /** Schedules a retry unless one is scheduled. Each retry doubles the next delay. */
   schedule(): void;
   resetDelay(): void;

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { serverTimestamp } from "firebase/firestore";
 
+import { buildMemory } from "../../../dev/fakes/buildMemory";
 import { buildCorrectionId } from "../../../domain/textSection";
 import { buildEmail, OWNER_ID } from "./rulesEnvironment";
 
@@ -26,24 +27,11 @@ export function buildEdit(fields) {
 }
 
 export function buildNote(overrides = {}) {
-  return buildRecord({
-    kind: "note",
-    title: null,
-    area: "none",
+  return buildMemory({
     body: "Buy stamps",
-    mediaIds: [],
-    mediaMime: null,
-    fileName: null,
-    durationSec: null,
     status: "processing",
     revision: 1,
-    transcript: null,
-    extractedText: null,
-    pageCount: null,
-    progress: null,
-    errorMessage: null,
-    failedStep: null,
-    ...overrides,
+    ...buildRecord(overrides),
   });
 }
 
