@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { delay } from "es-toolkit";
 
 import { buildMemory } from "../../../dev/fakes/buildMemory";
@@ -26,13 +26,13 @@ async function renderSearch(query?: string) {
 }
 
 function typeQuery(query: string) {
-  fireEvent.changeText(screen.getByRole("searchbox"), query);
+  return fireEventAsync.changeText(screen.getByRole("searchbox"), query);
 }
 
 it("lists highlighted results with their count while the user types", async () => {
   await renderSearch();
 
-  typeQuery("pass");
+  await typeQuery("pass");
 
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
   expect(screen.getByTestId("highlight")).toHaveTextContent("Passport");
@@ -47,7 +47,7 @@ it("loads the next page at the end of the list", async () => {
   await act(() => memoryIndex.upsertMemories(receipts));
   await screen.findByText("21 results");
 
-  fireEvent.scroll(screen.getByTestId("search-results"), {
+  await fireEventAsync.scroll(screen.getByTestId("search-results"), {
     nativeEvent: {
       contentOffset: { x: 0, y: 1_900 },
       contentSize: { width: 400, height: 2_000 },
@@ -105,8 +105,8 @@ it("does not replace newer results with those of a slower, earlier query", async
   jest
     .spyOn(memoryIndex, "searchMemories")
     .mockReturnValueOnce(new Promise((resolve) => (resolveEarlierQuery = resolve)));
-  typeQuery("x");
-  typeQuery("passport");
+  await typeQuery("x");
+  await typeQuery("passport");
   await screen.findByText("1 result");
 
   await act(async () => {
@@ -130,7 +130,7 @@ it("removes a result when its memory is deleted", async () => {
 
 it("repeats a submitted search from the recent searches", async () => {
   await renderSearch("passport");
-  fireEvent(screen.getByRole("searchbox"), "submitEditing");
+  await fireEventAsync(screen.getByRole("searchbox"), "submitEditing");
   await pressButton("Clear search");
 
   await pressButton("passport");
@@ -140,7 +140,7 @@ it("repeats a submitted search from the recent searches", async () => {
 
 it("removes a recent search", async () => {
   await renderSearch("passport");
-  fireEvent(screen.getByRole("searchbox"), "submitEditing");
+  await fireEventAsync(screen.getByRole("searchbox"), "submitEditing");
   await pressButton("Clear search");
 
   await pressButton("Remove passport from recent searches");
@@ -151,7 +151,7 @@ it("removes a recent search", async () => {
 it("retries a search that failed", async () => {
   const { memoryIndex } = (await renderSearch()).library;
   jest.spyOn(memoryIndex, "searchMemories").mockRejectedValueOnce(new Error("disk I/O error"));
-  typeQuery("passport");
+  await typeQuery("passport");
 
   await pressButton("Try again");
 

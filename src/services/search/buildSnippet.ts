@@ -2,8 +2,8 @@ import { maxBy } from "es-toolkit";
 
 import type { TextRange } from "../../../domain/textSection";
 import { sliceText } from "../../../domain/truncateText";
-import { findClauseMatches, mergeRanges, type ClauseMatch } from "./findClauseMatches";
-import type { Clause } from "./parseQuery";
+import type { Matcher } from "./createMatcher";
+import { mergeRanges, type ClauseMatch } from "./findClauseMatches";
 
 export type Snippet = { text: string; highlights: TextRange[] };
 
@@ -23,9 +23,9 @@ const SENTENCE_BOUNDARY_PATTERN = /[.?!]\s+|\n\s*/;
 const LAYOUT_WHITESPACE_PATTERN = /[ \t-\r]{2,}|[\t-\r]/g;
 
 /** Returns the part of the fragment that shows most clauses, or null if it has no match. */
-export function buildSnippet(source: SnippetSource, clauses: Clause[]): Snippet | null {
+export function buildSnippet(source: SnippetSource, findMatches: Matcher): Snippet | null {
   const text = source.fragmentText + source.followingText;
-  const matches = findClauseMatches(text, clauses);
+  const matches = findMatches(text);
   const firstMatch = maxBy(
     matches.filter((match) => match.start < source.fragmentText.length),
     (match) => new Set(listVisibleMatches(matches, match).map(({ clause }) => clause)).size,

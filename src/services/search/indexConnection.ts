@@ -26,6 +26,10 @@ export type IndexConnection = {
   close(): Promise<void>;
 };
 
+// This is the file's only connection, so it keeps its lock instead of taking one for each statement.
+// The journal then stays on disk; the size limit empties it, because deleteDatabase would leave it.
+const CONNECTION_SQL = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 0";
+
 // expo-sqlite has no usable result code on Android, so damage is recognised by SQLite's messages.
 // SyntaxError comes from JSON.parse on a damaged value.
 const DAMAGE_PATTERN =
@@ -35,12 +39,12 @@ export function createIndexConnection(options: MemoryIndexOptions): IndexConnect
   const { sqlDatabaseProvider, userId, errorReporter, readAllMemories } = options;
   const databaseName = buildIndexDatabaseName(userId);
   const mutex = new Mutex();
-  let database: SqlDatabase | null = null;
+  let currentDatabase: SqlDatabase | null = null;
   let isComplete = false;
   let isClosed = false;
 
   async function getCompleteDatabase(): Promise<SqlDatabase> {
-    database ??= await sqlDatabaseProvider.openDatabase(databaseName);
+    const database = currentDatabase ?? (await openDatabase());
     isComplete ||= (await readSchemaVersion(database)) === SCHEMA_VERSION;
     return isComplete ? database : rebuildDatabase();
   }
@@ -48,7 +52,7 @@ export function createIndexConnection(options: MemoryIndexOptions): IndexConnect
   async function rebuildDatabase(): Promise<SqlDatabase> {
     await closeDatabase();
     await sqlDatabaseProvider.deleteDatabase(databaseName);
-    database = await sqlDatabaseProvider.openDatabase(databaseName);
+    const database = await openDatabase();
     await database.executeScript(`BEGIN; ${SCHEMA_SQL} COMMIT;`);
     for await (const contents of readAllMemories()) {
       await writeEntries(database, await buildIndexEntries(contents));
@@ -58,11 +62,17 @@ export function createIndexConnection(options: MemoryIndexOptions): IndexConnect
     return database;
   }
 
+  async function openDatabase(): Promise<SqlDatabase> {
+    currentDatabase = await sqlDatabaseProvider.openDatabase(databaseName);
+    await currentDatabase.executeScript(CONNECTION_SQL);
+    return currentDatabase;
+  }
+
   async function closeDatabase(): Promise<void> {
-    const openDatabase = database;
-    database = null;
+    const database = currentDatabase;
+    currentDatabase = null;
     isComplete = false;
-    await openDatabase?.close();
+    await database?.close();
   }
 
   return {

@@ -30,15 +30,14 @@ export async function openMemoryIndex(options: MemoryIndexOptions): Promise<Memo
 function createMemoryIndex({ runOperation, close }: IndexConnection): MemoryIndex {
   const changes = createEmitter<string[]>();
   // Valid until the next write. A rebuild opens another database, which starts without an entry.
-  const keyCache = new WeakMap<SqlDatabase, { area: LifeArea | null; memoryKeys: number[] }>();
+  const keyCache = new WeakMap<SqlDatabase, Map<LifeArea | null, number[]>>();
   // Keeps writes in order while one is being tokenised, during which reads continue.
   const writeMutex = new Mutex();
 
   async function getMemoryKeys(database: SqlDatabase, area: LifeArea | null): Promise<number[]> {
-    const cached = keyCache.get(database);
-    if (cached?.area === area) return cached.memoryKeys;
-    const memoryKeys = await listMemoryKeys(database, area);
-    keyCache.set(database, { area, memoryKeys });
+    const keysByArea = keyCache.get(database) ?? new Map<LifeArea | null, number[]>();
+    const memoryKeys = keysByArea.get(area) ?? (await listMemoryKeys(database, area));
+    keyCache.set(database, keysByArea.set(area, memoryKeys));
     return memoryKeys;
   }
 

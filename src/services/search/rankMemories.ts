@@ -1,4 +1,4 @@
-import { groupBy, minBy } from "es-toolkit";
+import { groupBy, sortBy } from "es-toolkit";
 import { max } from "es-toolkit/compat";
 
 import type { ClausePostings } from "./readPostings";
@@ -52,11 +52,14 @@ function countMatches(tables: MatchTable[], memoryKey: number): number {
 
 /** The snippet shows the first match of the clause that is rarest in the memory's text. */
 function selectSnippetFragmentIndex(tables: MatchTable[], memoryKey: number): number {
-  const rarestTable = minBy(
-    tables.filter((table) => table.firstFragmentIndexes[memoryKey] !== TITLE_FRAGMENT_INDEX),
-    (table) => countMatches([table], memoryKey),
-  );
-  return rarestTable?.firstFragmentIndexes[memoryKey] ?? TITLE_FRAGMENT_INDEX;
+  const textMatches = tables
+    .map((table) => ({
+      matchCount: table.matchCounts[memoryKey] ?? 0,
+      fragmentIndex: table.firstFragmentIndexes[memoryKey] ?? TITLE_FRAGMENT_INDEX,
+    }))
+    .filter(({ fragmentIndex }) => fragmentIndex !== TITLE_FRAGMENT_INDEX);
+  const [rarest] = sortBy(textMatches, ["matchCount", "fragmentIndex"]);
+  return rarest?.fragmentIndex ?? TITLE_FRAGMENT_INDEX;
 }
 
 /** A clause's patterns can match the same text, so a memory keeps the highest of their counts. */

@@ -5,7 +5,8 @@ import type { TextLocation } from "../../../domain/memoryText";
 import type { SearchHit } from "../../types/memoryIndex";
 import type { SqlDatabase } from "../../types/storage";
 import { buildSnippet, SNIPPET_LENGTH } from "./buildSnippet";
-import { findClauseMatches, mergeRanges } from "./findClauseMatches";
+import { createMatcher, type Matcher } from "./createMatcher";
+import { mergeRanges } from "./findClauseMatches";
 import { ID_BASE, TITLE_FRAGMENT_INDEX } from "./rowIds";
 import { selectJsonArray } from "./selectJsonArray";
 import type { Clause } from "./parseQuery";
@@ -59,17 +60,18 @@ export async function readHits(
     rows.length === memories.length,
     `The index is corrupt: expected ${memories.length} fragments, found ${rows.length}`,
   );
-  return zipWith(rows, memories, (row, { matchCount }) => buildHit(row, matchCount, clauses));
+  const findMatches = createMatcher(clauses);
+  return zipWith(rows, memories, (row, { matchCount }) => buildHit(row, matchCount, findMatches));
 }
 
-function buildHit(row: HitRow, matchCount: number, clauses: Clause[]): SearchHit {
+function buildHit(row: HitRow, matchCount: number, findMatches: Matcher): SearchHit {
   const { summary, pageIndex, startSec, fragmentText, followingText } = row;
   const hasPrecedingText = row.fragmentIndex > 0 && row.fragmentIndex !== TITLE_FRAGMENT_INDEX;
-  const snippet = buildSnippet({ fragmentText, followingText, hasPrecedingText }, clauses);
+  const snippet = buildSnippet({ fragmentText, followingText, hasPrecedingText }, findMatches);
   return {
     summary,
     matchCount,
-    titleHighlights: mergeRanges(findClauseMatches(summary.displayTitle, clauses)),
+    titleHighlights: mergeRanges(findMatches(summary.displayTitle)),
     snippet: snippet?.text ?? summary.preview,
     snippetHighlights: snippet?.highlights ?? [],
     location: { pageIndex, startSec },

@@ -10,9 +10,13 @@ type Lookup = { pattern: Pattern; parameters: [string, string] };
 
 /** Each subquery returns the postings for one row of `lookups`, as a JSON array. */
 const POSTINGS_SQL: Record<Pattern["kind"], string> = {
+  // MATCH is faster for one term, but for a prefix it would merge the terms that share a posting.
   compound: `
-    SELECT json_group_array(doc) FROM term_postings
-    WHERE term >= lookups.column1 AND term <= lookups.column2`,
+    SELECT CASE WHEN lookups.column1 = lookups.column2
+      THEN (SELECT json_group_array(rowid) FROM terms WHERE terms MATCH '"' || lookups.column1 || '"')
+      ELSE (SELECT json_group_array(doc) FROM term_postings
+            WHERE term >= lookups.column1 AND term <= lookups.column2)
+    END`,
   // FTS5 finds the memories that have a phrase, but reports neither its count nor its offset.
   phrase: `
     WITH matches AS MATERIALIZED (

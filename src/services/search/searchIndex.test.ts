@@ -9,6 +9,7 @@ import {
   searchContents,
   searchIds,
 } from "../../../tests/support/searchIndex";
+import { createMatcher } from "./createMatcher";
 import { findClauseMatches } from "./findClauseMatches";
 import { findMatchRanges } from "./findMatchRanges";
 import { parseQuery } from "./parseQuery";
@@ -138,6 +139,17 @@ describe("properties", () => {
     );
 
     await fc.assert(property, { seed: 1, numRuns: 15, endOnFailure: true });
+  });
+
+  it("finds the same matches with and without the prefilter", () => {
+    const asciiText = text.map((body) => body.replace(/[^\n -~]/g, "z "));
+    const property = fc.property(fc.oneof(text, asciiText), query, (body, queryText) => {
+      const clauses = parseQuery(queryText);
+
+      expect(createMatcher(clauses)(body)).toEqual(findClauseMatches(body, clauses));
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 1_000 });
   });
 
   it("finds any text that has a token by that same text", async () => {
