@@ -24,6 +24,7 @@ export function createFakeServices(): FakeServices {
     },
     shareSheet: { shareFile: async () => undefined, shareText: async () => undefined },
     openAppSettings: async () => undefined,
+    clearCacheDirectory: () => undefined,
     openAudioPlayback: openFakeAudioPlayback,
     SelectableText,
     ...createFakeLibraryServices(),

@@ -56,7 +56,10 @@ export function createFakePushGateway(): FakePushGateway {
       calls.push({ method: "cancel", reminderId });
       reminders.delete(reminderId);
     },
-    cancelAll: async () => reminders.clear(),
+    async cancelAll() {
+      reminders.clear();
+      missedResponse = null;
+    },
     listScheduled: async () => [...reminders.values()],
     subscribeToResponses(listener) {
       responseListener = listener;

@@ -54,6 +54,7 @@ export function createPreviewServices(): AppServices {
       shareText: async (text) => downloadFile(URL.createObjectURL(new Blob([text])), "text.txt"),
     },
     openAppSettings: async () => showToast("In the preview, use the browser's site settings."),
+    clearCacheDirectory: () => undefined,
     openAudioPlayback,
     SelectableText: PreviewSelectableText,
     ...createPreviewAccountServices(firebase),

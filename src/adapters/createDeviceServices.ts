@@ -6,6 +6,7 @@ import type { FirebaseClients } from "../types/firebase";
 import type { AppServices } from "../types/services";
 import { createAccountServices } from "./account/createAccountServices";
 import { createCaptureServices } from "./capture/createCaptureServices";
+import { clearCacheDirectory } from "./clearCacheDirectory";
 import { fileStore } from "./fileStore";
 import { createFirestoreDatabase } from "./firebase/firestoreDatabase";
 import { createFunctionsClient } from "./firebase/functionsClient";
@@ -45,6 +46,7 @@ export function createDeviceServices({
     functionsClient: createFunctionsClient(firebase.functions),
     shareSheet: createShareSheet(),
     openAppSettings: openSettings,
+    clearCacheDirectory,
     openAudioPlayback,
     SelectableText,
     ...createAccountServices(firebase),

@@ -11,7 +11,7 @@ const MAX_MESSAGE_LENGTH = 50_000;
 export function createShareSheet(): ShareSheet {
   const outgoingDirectory = new Directory(Paths.cache, "outgoing-share");
   // On Android the receiving app reads the file after the sheet closes, so the copy is removed only
-  // at the next share or launch.
+  // at the next share, launch or sign-out.
   function removePreviousCopy(): void {
     if (outgoingDirectory.exists) outgoingDirectory.delete();
   }
@@ -20,7 +20,8 @@ export function createShareSheet(): ShareSheet {
   function createOutgoingFile(name: string): File {
     removePreviousCopy();
     outgoingDirectory.create();
-    return new File(outgoingDirectory, name);
+    // A name passed as its own segment keeps "[" and "]" unescaped, which Android's URI rejects.
+    return new File(`${outgoingDirectory.uri}/${encodeURIComponent(name)}`);
   }
 
   return {

@@ -5,6 +5,16 @@ export function buildUserPath(userId: string, ...segments: string[]): string {
   return ["users", userId, ...segments].join("/");
 }
 
+export const NOTE_DRAFTS_SEGMENT = "note-drafts";
+export const DISMISSED_SUGGESTIONS_SEGMENT = "dismissed-suggestions";
+
+/** Returns the keys of the device-only values that are deleted with their memory. */
+export function buildMemoryValueKeys(userId: string, memoryId: string): string[] {
+  return [NOTE_DRAFTS_SEGMENT, DISMISSED_SUGGESTIONS_SEGMENT].map((segment) =>
+    buildUserPath(userId, segment, memoryId),
+  );
+}
+
 export function buildIndexDatabaseName(userId: string): string {
   return `index-${userId}.db`;
 }

@@ -15,7 +15,7 @@ export interface PushGateway {
   /** Replaces a scheduled reminder that has the same `content.reminderId`. */
   schedule(taskId: string, fireAt: number, content: ReminderContent): Promise<void>;
   cancel(reminderId: string): Promise<void>;
-  /** Also removes reminders that were already delivered. */
+  /** Also removes reminders that were already delivered, and a response that is still unhandled. */
   cancelAll(): Promise<void>;
   listScheduled(): Promise<ReminderContent[]>;
   /** A response that arrived while nobody was subscribed, as on a cold start, is delivered first. */

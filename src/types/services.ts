@@ -15,6 +15,8 @@ export type SystemServices = {
   shareSheet: ShareSheet;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Deletes the copies that pickers, the camera, downloads and the share sheet leave behind. */
+  clearCacheDirectory(): void;
 };
 
 /** Everything that the app needs from outside. An entry point builds it and passes it to App. */

@@ -95,11 +95,12 @@ it("cancels one reminder by its id", async () => {
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("task-1_5000");
 });
 
-it("removes pending and delivered reminders on cancelAll", async () => {
+it("removes pending and delivered reminders and an unhandled response on cancelAll", async () => {
   await createExpoPushGateway().cancelAll();
 
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
 it.each([

@@ -57,6 +57,7 @@ export function createExpoPushGateway(): PushGateway {
     async cancelAll() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
+      Notifications.clearLastNotificationResponse();
     },
 
     async listScheduled() {

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { reconcileReminders } from "../../services/reminders/reconcileReminders";
 import { useNow } from "../useNow";
@@ -16,20 +16,24 @@ export function useReminderScheduling(): void {
   const { permission } = useNotificationPermission();
   const currentMinute = useNow();
   const [mutex] = useState(() => new Mutex());
+  const hasCompletedRun = useRef(false);
 
   useEffect(() => {
     if (!tasks) return;
     const controller = new AbortController();
     mutex
-      .runExclusive(() =>
-        reconcileReminders({
+      .runExclusive(async () => {
+        await reconcileReminders({
           pushGateway,
           taskCollection,
           tasks,
           now: Date.now(),
+          // A force stop on Android cancels the app's alarms, which are still listed as pending.
+          shouldReschedule: !hasCompletedRun.current,
           signal: controller.signal,
-        }),
-      )
+        });
+        if (!controller.signal.aborted) hasCompletedRun.current = true;
+      })
       .catch(errorReporter.reportError);
     return () => controller.abort();
   }, [tasks, permission, currentMinute, mutex, pushGateway, taskCollection, errorReporter]);

@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Task } from "../../../domain/task";
 import { MAX_SUGGESTION_COUNT, suggestTasks } from "../../services/tasks/suggestTasks";
 import type { TaskValues } from "../../services/tasks/taskForm";
+import { DISMISSED_SUGGESTIONS_SEGMENT } from "../../services/userStorage";
 import type { MemoryContent } from "../../types/memoryIndex";
 import { useStoredValue } from "../useStoredValue";
 
@@ -20,7 +21,7 @@ export function useTaskSuggestions(
 ): TaskSuggestions {
   const [openedAt] = useState(Date.now);
   const [dismissedTitles, setDismissedTitles] = useStoredValue(
-    `dismissed-suggestions/${memory.id}`,
+    `${DISMISSED_SUGGESTIONS_SEGMENT}/${memory.id}`,
     dismissedTitlesSchema,
   );
   // The first render has no text, so the screen appears before any sentence is read.

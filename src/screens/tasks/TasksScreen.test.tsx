@@ -6,6 +6,7 @@ import {
   renderScreen,
   setWindowWidth,
 } from "../../../tests/component/renderScreen";
+import { planReminders } from "../../services/reminders/planReminders";
 import { createTask } from "../../services/tasks/taskActions";
 import { EMPTY_TASK_VALUES } from "../../services/tasks/taskForm";
 import { useAppLockStore } from "../../stores/appLockStore";
@@ -95,6 +96,31 @@ it("holds a notification's Done until the app is unlocked", async () => {
   await act(async () => useAppLockStore.setState({ isLocked: false }));
 
   expect(await screen.findByText("Done · 1")).toBeOnTheScreen();
+});
+
+it.each(["open", "done", "snooze"])("ignores %s for another user's task", async (action) => {
+  const session = await createSessionWithTask();
+  session.services.pushGateway.sendResponse({ taskId: "task-2", action });
+
+  const { navigation } = await renderScreen(session, "Main");
+
+  expect(await screen.findByText("That task isn't on your list.")).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute()?.name).toBe("Home");
+});
+
+it("schedules at launch a reminder that is already listed as pending", async () => {
+  const session = await createSessionWithTask();
+  const { pushGateway } = session.services;
+  const { tasks } = session.library;
+  pushGateway.setPermission("granted");
+  await tasks.updateRecord("task-1", { dueAt: Date.now() + 3_600_000, remindOffsetMin: 0 });
+  const [{ fireAt, content }] = planReminders(await tasks.listRecords(), 0).upcomingReminders;
+  await pushGateway.schedule("task-1", fireAt, content);
+  const scheduleSpy = jest.spyOn(pushGateway, "schedule");
+
+  await renderScreen(session, "Main");
+
+  await waitFor(() => expect(scheduleSpy).toHaveBeenCalledWith("task-1", fireAt, content));
 });
 
 it("asks on a tablet before another task replaces unsaved changes", async () => {

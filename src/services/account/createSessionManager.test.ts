@@ -6,6 +6,9 @@ import {
 } from "../../../dev/fakes/createFakeAccountServices";
 import { createFakeLibraryServices } from "../../../dev/fakes/createFakeLibraryServices";
 import { createFakePushGateway } from "../../../dev/fakes/fakePushGateway";
+import { RELEASE_TIMEOUT_MS } from "../reminders/releaseReminders";
+import { createTask } from "../tasks/taskActions";
+import { EMPTY_TASK_VALUES } from "../tasks/taskForm";
 import { buildUserPath } from "../userStorage";
 import { createSessionManager } from "./createSessionManager";
 
@@ -19,6 +22,7 @@ function createServices() {
     ...createFakeLibraryServices(),
     ...createFakeAccountServices(),
     pushGateway: createFakePushGateway(),
+    clearCacheDirectory: vi.fn(),
     functionsClient: { callFunction: async () => ({ isDeleted: false }) },
   };
 }
@@ -54,6 +58,19 @@ async function launchWithNote() {
   });
   await services.fileStore.writeText(buildUserPath(ADA.id, "draft"), "Text");
   return { services, app, session };
+}
+
+/** Ada is signed in and online, and the server has a task whose reminder this device scheduled. */
+async function launchWithReminder() {
+  const services = createServices();
+  services.authGateway.setCurrentUser(ADA);
+  const app = launchApp(services);
+  const { tasks, sync } = (await app.waitForState({ status: "signedIn" })).session.library;
+  await createTask(tasks, "task", { ...EMPTY_TASK_VALUES, title: "Call the plumber" });
+  await services.pushGateway.schedule("task", 1, { reminderId: "task_1", title: "", body: "" });
+  await tasks.updateRecord("task", { reminderId: "task_1" });
+  await vi.waitUntil(() => sync.getStatus().pendingCount === 0, { interval: 1, timeout: 20_000 });
+  return { services, app, sync };
 }
 
 async function listStoredPaths({ keyValueStore, fileStore }: FakeServices) {
@@ -103,7 +120,7 @@ it("neither shows nor clears an expired user's data when another user signs in a
   expect(await listStoredPaths(services)).not.toEqual([]);
 });
 
-it("clears the user's data and reminders on sign-out", async () => {
+it("clears the user's data, cached files and reminders on sign-out", async () => {
   const { services, app } = await launchWithNote();
   const cancelSpy = vi.spyOn(services.pushGateway, "cancelAll");
 
@@ -111,7 +128,34 @@ it("clears the user's data and reminders on sign-out", async () => {
 
   await app.waitForState({ status: "signedOut", expiredEmail: null });
   expect(await listStoredPaths(services)).toEqual([]);
+  expect(services.clearCacheDirectory).toHaveBeenCalled();
   expect(cancelSpy).toHaveBeenCalled();
+  expect(services.authGateway.getCurrentUser()).toBeNull();
+});
+
+it("clears the reminderId of this device's reminders on the server on sign-out", async () => {
+  const { services, app } = await launchWithReminder();
+
+  await app.signOut({ wasAccountDeleted: false });
+
+  services.authGateway.setCurrentUser(ADA);
+  const { tasks } = (await app.waitForState({ status: "signedIn" })).session.library;
+  await expect
+    .poll(() => tasks.getRecord("task"), { interval: 1, timeout: 20_000 })
+    .toMatchObject({ reminderId: null });
+});
+
+it("signs out after RELEASE_TIMEOUT_MS when the server does not respond", async () => {
+  const { services, app, sync } = await launchWithReminder();
+  vi.spyOn(services.remoteDatabase, "runTransaction").mockReturnValue(new Promise(() => {}));
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+
+  const signOut = app.signOut({ wasAccountDeleted: false });
+  await vi.waitUntil(() => sync.getStatus().pendingCount > 0, { interval: 1, timeout: 20_000 });
+  await vi.advanceTimersByTimeAsync(RELEASE_TIMEOUT_MS);
+  await signOut;
+
   expect(services.authGateway.getCurrentUser()).toBeNull();
 });
 

@@ -9,12 +9,13 @@ import type { Library } from "../../types/library";
 import type { LibraryServices } from "../../types/libraryServices";
 import type { AppServices } from "../../types/services";
 import { openLibrary } from "../library/openLibrary";
+import { releaseReminders } from "../reminders/releaseReminders";
 import { clearUserStorage } from "../userStorage";
 import { readAppLockSetting } from "./appLockSetting";
 import { applyCurrentUser, readDeviceAccounts, updateDeviceAccounts } from "./deviceAccounts";
 
 type SessionServices = LibraryServices &
-  Pick<AppServices, "authGateway" | "functionsClient" | "pushGateway">;
+  Pick<AppServices, "authGateway" | "clearCacheDirectory" | "functionsClient" | "pushGateway">;
 
 export type OpenSession = { userId: string; library: Library; isInitiallyLocked: boolean };
 
@@ -55,6 +56,9 @@ export function createSessionManager(
     setState({ status });
     // React unmounts the session's screens before the next macrotask.
     await delay(0);
+    if (status === "signingOut" && !wasAccountDeleted && networkMonitor.isOnline()) {
+      await releaseReminders(library, services.pushGateway).catch(errorReporter.reportError);
+    }
     await library.close();
   }
 
@@ -64,8 +68,10 @@ export function createSessionManager(
 
   async function clearUserData(userId: string): Promise<void> {
     await clearUserStorage(services, userId);
-    // While another user's session is open, the scheduled reminders are theirs.
-    if (!session) await services.pushGateway.cancelAll();
+    // While another user's session is open, the reminders and cached files are theirs.
+    if (session) return;
+    services.clearCacheDirectory();
+    await services.pushGateway.cancelAll();
   }
 
   async function finishSignOut(userId: string): Promise<void> {

@@ -4,7 +4,7 @@ import { areaSchema } from "../../../domain/area";
 import type { Memory } from "../../../domain/memory";
 import type { MemoryEdit, MemoryService } from "../../types/library";
 import type { KeyValueStore } from "../../types/storage";
-import { buildUserPath } from "../userStorage";
+import { buildUserPath, NOTE_DRAFTS_SEGMENT } from "../userStorage";
 
 const noteValuesSchema = z.object({ title: z.string(), body: z.string(), area: areaSchema });
 
@@ -41,7 +41,7 @@ export function createNoteDraftStore({
   userId,
   editedMemoryId,
 }: NoteDraftStoreOptions): NoteDraftStore {
-  const key = buildUserPath(userId, "note-drafts", editedMemoryId ?? "new");
+  const key = buildUserPath(userId, NOTE_DRAFTS_SEGMENT, editedMemoryId ?? "new");
   return {
     async readDraft() {
       const json = await keyValueStore.getItem(key);

@@ -8,6 +8,8 @@ type ReconcileOptions = {
   taskCollection: Pick<SyncedCollection<Task>, "updateRecord">;
   tasks: Task[];
   now: number;
+  /** Also schedules the reminders that the system lists as pending. */
+  shouldReschedule?: boolean;
   /** Stops a run whose tasks are outdated, or whose user has signed out. */
   signal?: AbortSignal;
 };
@@ -21,6 +23,7 @@ export async function reconcileReminders({
   taskCollection,
   tasks,
   now,
+  shouldReschedule = false,
   signal,
 }: ReconcileOptions): Promise<void> {
   const isPermitted = (await pushGateway.getPermission()) === "granted";
@@ -43,13 +46,12 @@ export async function reconcileReminders({
     const scheduledContent = scheduledContents.get(content.reminderId);
     const isCurrent =
       scheduledContent?.title === content.title && scheduledContent.body === content.body;
-    if (!isCurrent) await pushGateway.schedule(task.id, fireAt, content);
+    if (shouldReschedule || !isCurrent) await pushGateway.schedule(task.id, fireAt, content);
   }
 
-  for (const {
-    task,
-    content: { reminderId },
-  } of upcomingReminders) {
+  for (const { task, content } of upcomingReminders) {
+    if (signal?.aborted) return;
+    const { reminderId } = content;
     if (task.reminderId !== reminderId) await taskCollection.updateRecord(task.id, { reminderId });
   }
 }
