@@ -1,4 +1,4 @@
-import { casual, GB, type ParsedResult } from "chrono-node/en";
+import { en, type ParsedResult } from "chrono-node";
 import { addHours, startOfMinute } from "date-fns";
 
 import { getDefaultDueTime } from "./dueDateOptions";
@@ -18,7 +18,7 @@ export function findDueDate(
   referenceTime: number,
   isDayFirst = isDeviceDayFirst(),
 ): number | null {
-  const results = (isDayFirst ? GB : casual).parse(text, new Date(referenceTime), {
+  const results = (isDayFirst ? en.GB : en.casual).parse(text, new Date(referenceTime), {
     forwardDate: true,
   });
   const dueTimes = results
