@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import type { IconName } from "../theme/appearance";
 import { useThemeColors } from "../theme/colors";
@@ -39,7 +39,8 @@ export function MainTabBar({ state, navigation, insets, onCapture }: MainTabBarP
     return (
       <TouchTarget
         key={name}
-        role="tab"
+        // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+        role={Platform.OS === "ios" ? "button" : "tab"}
         aria-selected={isSelected}
         style={styles.tab}
         onPress={() => {
@@ -65,7 +66,8 @@ export function MainTabBar({ state, navigation, insets, onCapture }: MainTabBarP
     <View
       style={[
         styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.divider, paddingBottom: insets.bottom },
+        { backgroundColor: colors.card, borderColor: colors.divider },
+        { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
       ]}
     >
       <View role="tablist" style={styles.tabs}>

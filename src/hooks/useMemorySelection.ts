@@ -5,7 +5,7 @@ import { useHasTwoPanes } from "../components/base/TwoPaneLayout";
 import type { MemoryTarget } from "../types/navigation";
 
 export type MemorySelection = {
-  /** The memory in the tablet's detail pane; always null on a phone. */
+  /** The memory in the tablet's detail pane. */
   target: MemoryTarget | null;
   openMemory: (target: MemoryTarget) => void;
   closeMemory: () => void;
@@ -26,5 +26,5 @@ export function useMemorySelection(): MemorySelection {
   );
   const closeMemory = useCallback(() => setTarget(null), []);
 
-  return { target: hasTwoPanes ? target : null, openMemory, closeMemory };
+  return { target, openMemory, closeMemory };
 }

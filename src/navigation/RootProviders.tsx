@@ -30,8 +30,7 @@ export function RootProviders({ services, children }: RootProvidersProps): React
         >
           <KeyboardProvider>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              {children}
-              <FeedbackHost />
+              <FeedbackHost>{children}</FeedbackHost>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 
+import { SheetHost } from "../components/base/SheetModal";
 import { useServices } from "../hooks/useServices";
 import { SessionContext, type Session } from "../hooks/useSession";
 import {
@@ -31,7 +31,7 @@ export function SessionProviders({ session, children }: SessionProvidersProps): 
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetHost>{children}</SheetHost>
       </QueryClientProvider>
     </SessionContext>
   );

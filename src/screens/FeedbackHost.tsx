@@ -1,39 +1,64 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
 
+import { CoverableView } from "../components/base/CoverableView";
 import { ConfirmationDialog } from "../components/ConfirmationDialog";
 import { TAB_BAR_HEIGHT } from "../components/MainTabBar";
 import { useAppLockStore } from "../stores/appLockStore";
-import { dismissToast, resolveConfirmation, useFeedbackStore } from "../stores/feedbackStore";
+import { useAuthStore } from "../stores/authStore";
+import {
+  dismissToast,
+  resolveConfirmation,
+  useFeedbackStore,
+  type Toast,
+} from "../stores/feedbackStore";
 import { MAX_CONTENT_WIDTH, radii, spacing } from "../theme/tokens";
 
 const TOAST_DURATION_MS = 6_000;
 
-/** Shows the current toast and confirmation. They can quote a memory, so both wait for the unlock. */
-export function FeedbackHost(): ReactNode {
+/**
+ * Shows the current toast and confirmation above `children`. They can quote a memory, so both wait
+ * for the unlock, and one that a slow request raises after sign-out is never shown.
+ */
+export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
   const { toast, toastCount, confirmation } = useFeedbackStore();
   const isLocked = useAppLockStore((state) => state.isLocked);
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  if (isLocked) return null;
+  const isSignedOut = useAuthStore(
+    ({ status }) => status === "signingOut" || status === "signedOut",
+  );
+  const isVisible = !isLocked && !isSignedOut;
   return (
-    <Portal>
-      {confirmation && <ConfirmationDialog {...confirmation} onResolve={resolveConfirmation} />}
-      {toast && (
-        <Snackbar
-          key={toastCount}
-          visible
-          duration={TOAST_DURATION_MS}
-          action={toast.action}
-          onDismiss={dismissToast}
-          wrapperStyle={[styles.toastWrapper, { bottom: Math.max(keyboardHeight, TAB_BAR_HEIGHT) }]}
-          style={styles.toast}
-        >
-          {toast.message}
-        </Snackbar>
+    <>
+      <CoverableView isCovered={isVisible && confirmation !== null}>{children}</CoverableView>
+      {isVisible && (
+        <Portal>
+          {confirmation && <ConfirmationDialog {...confirmation} onResolve={resolveConfirmation} />}
+          {toast && <ToastBar key={toastCount} {...toast} />}
+        </Portal>
       )}
-    </Portal>
+    </>
+  );
+}
+
+function ToastBar({ message, action }: Toast): ReactNode {
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  useEffect(() => {
+    // Snackbar is a live region, which only Android has.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_DURATION_MS}
+      action={action}
+      onDismiss={dismissToast}
+      wrapperStyle={[styles.toastWrapper, { bottom: Math.max(keyboardHeight, TAB_BAR_HEIGHT) }]}
+      style={styles.toast}
+    >
+      {message}
+    </Snackbar>
   );
 }
 

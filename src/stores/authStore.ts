@@ -12,7 +12,7 @@ export function setAuthState(state: AuthState): void {
   const previousSession = getSession(useAuthStore.getState());
   const session = getSession(state);
   if (session !== previousSession) {
-    if (previousSession) dismissOverlays();
+    dismissOverlays();
     const isLocked = session?.isInitiallyLocked ?? false;
     setAppLockEnabled(isLocked);
     setAppLocked(isLocked);
@@ -24,7 +24,7 @@ function getSession(state: AuthState): OpenSession | null {
   return state.status === "signedIn" ? state.session : null;
 }
 
-/** A toast or dialog can quote a memory, so none outlives its session. */
+/** A toast or dialog can quote a memory, so none passes from one session to the next. */
 function dismissOverlays(): void {
   dismissToast();
   resolveConfirmation(false);

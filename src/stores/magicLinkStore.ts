@@ -8,6 +8,8 @@ type MagicLinkState = {
   isRedeeming: boolean;
   /** True once a signed-in user has renewed their sign-in with a link. The server checks its age. */
   isReauthenticated: boolean;
+  /** True from a redemption that replaced the password until the user has been told. */
+  wasPasswordReplaced: boolean;
   errorMessage: string | null;
 };
 
@@ -15,6 +17,7 @@ export const useMagicLinkStore = create<MagicLinkState>(() => ({
   pendingCode: null,
   isRedeeming: false,
   isReauthenticated: false,
+  wasPasswordReplaced: false,
   errorMessage: null,
 }));
 

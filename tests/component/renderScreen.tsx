@@ -7,6 +7,7 @@ import { RootProviders } from "../../src/navigation/RootProviders";
 import { RootStackNavigator } from "../../src/navigation/RootStackNavigator";
 import { SessionProviders } from "../../src/navigation/SessionProviders";
 import { openLibrary } from "../../src/services/library/openLibrary";
+import { useAppLockStore } from "../../src/stores/appLockStore";
 import { useCaptureSheetStore } from "../../src/stores/captureSheetStore";
 import { useFeedbackStore } from "../../src/stores/feedbackStore";
 import type { Library } from "../../src/types/library";
@@ -22,6 +23,7 @@ beforeEach(() => setWindowWidth(393));
 
 afterEach(async () => {
   await act(() => Promise.all(openLibraries.splice(0).map((library) => library.close())));
+  useAppLockStore.setState(useAppLockStore.getInitialState());
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
   useCaptureSheetStore.setState(useCaptureSheetStore.getInitialState());
 });

@@ -4,6 +4,12 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// The real library, queries and lists update the tree on their own timers, between a test's steps,
+// so tests wait for results with findBy and waitFor. Testing Library sets this flag inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
@@ -32,3 +38,5 @@ URL.createObjectURL = jest.requireActual("node:url").URL.createObjectURL;
 
 // Loads the source that Metro bundles. The CommonJS build's worklets capture all of react-native.
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+// The test renderer's views have no native tag, which the sheet warns about.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));

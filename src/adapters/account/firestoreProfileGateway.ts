@@ -3,6 +3,7 @@ import { doc, runTransaction, type Firestore } from "firebase/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import { userProfileSchema, type UserProfile } from "../../../domain/userProfile";
+import { getDeviceTimeZone } from "../../services/getDeviceTimeZone";
 import type { ProfileGateway } from "../../types/accountServices";
 import { translateFirebaseErrors } from "./translateFirebaseErrors";
 
@@ -22,7 +23,7 @@ export function createFirestoreProfileGateway(firestore: Firestore): ProfileGate
           reminderEmailsEnabled: false,
           ...storedProfile,
           email: user.email,
-          timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+          timeZone: getDeviceTimeZone(),
           ...changes,
         };
         if (!isEqual(profile, storedProfile)) transaction.set(reference, profile);

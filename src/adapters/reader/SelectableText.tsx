@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { Platform, StyleSheet, Text, TextInput } from "react-native";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { Platform, StyleSheet, Text, TextInput, type TextInputProps } from "react-native";
 
 import { useThemeColors } from "../../theme/colors";
 import { typography } from "../../theme/tokens";
@@ -12,18 +12,29 @@ import type { SelectableTextProps } from "../../types/readerServices";
 export function SelectableText({ children, onSelect }: SelectableTextProps): ReactNode {
   const colors = useThemeColors();
   const [editCount, setEditCount] = useState(0);
+
+  // A view that is removed reports no final selection change.
+  const clearSelection = useEffectEvent(() => onSelect({ start: 0, end: 0 }));
+  useEffect(() => () => clearSelection(), []);
+
+  // iOS must not remount: a selection also reports a change once UIKit has substituted a font.
+  const platformProps = Platform.select<TextInputProps>({
+    ios: { editable: false },
+    android: {
+      caretHidden: true,
+      showSoftInputOnFocus: false,
+      importantForAutofill: "no",
+      onChangeText: () => setEditCount(editCount + 1),
+    },
+  });
   return (
     <TextInput
       key={editCount}
       testID="selectable-text"
       multiline
-      caretHidden
-      editable={Platform.OS === "android"}
-      showSoftInputOnFocus={false}
       scrollEnabled={false}
       autoCorrect={false}
-      importantForAutofill="no"
-      onChangeText={() => setEditCount(editCount + 1)}
+      {...platformProps}
       onSelectionChange={(event) => onSelect(event.nativeEvent.selection)}
       style={[styles.text, { color: colors.text }]}
     >

@@ -8,7 +8,14 @@ export function openAudioPlayback(
   uri: string,
   onStatus: (status: PlaybackStatus) => void,
 ): AudioPlayback {
-  const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
+  const player = createAudioPlayer(
+    { uri },
+    {
+      updateInterval: STATUS_INTERVAL_MS,
+      // Otherwise iOS deactivates the session 100 ms after a pause, even if a recording has started.
+      keepAudioSessionActive: true,
+    },
+  );
   const subscription = player.addListener("playbackStatusUpdate", (status) => {
     // Android keeps "play when ready" set at the end, so the next seek would start playing.
     if (status.didJustFinish) player.pause();

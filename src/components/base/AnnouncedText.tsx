@@ -1,4 +1,5 @@
-import { useEffect, type ComponentProps, type ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect, type ComponentProps, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { ThemedText } from "./ThemedText";
@@ -7,8 +8,10 @@ type AnnouncedTextProps = Omit<ComponentProps<typeof ThemedText>, "children"> & 
 
 /** Text that a screen reader speaks when it appears or changes. iOS has no live regions. */
 export function AnnouncedText({ text, ...textProps }: AnnouncedTextProps): ReactNode {
+  // Undefined outside a screen. Other tabs and covered screens stay mounted, and must stay silent.
+  const navigation = use(NavigationContext);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (!navigation || navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, navigation]);
   return <ThemedText {...textProps}>{text}</ThemedText>;
 }

@@ -1,39 +1,65 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
-import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { noop } from "es-toolkit";
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useThemeColors } from "../../theme/colors";
 import { MAX_CONTENT_WIDTH, radii, spacing } from "../../theme/tokens";
+import { CoverableView } from "./CoverableView";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
+import { useBackButton } from "./useBackButton";
 
 type SheetModalProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
+
+const SetCoveredContext = createContext<(isCovered: boolean) => void>(noop);
+
+/** Shows the open SheetModal of any descendant above `children`. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const [isCovered, setIsCovered] = useState(false);
+  return (
+    <SetCoveredContext value={setIsCovered}>
+      <BottomSheetModalProvider>
+        <CoverableView isCovered={isCovered}>{children}</CoverableView>
+      </BottomSheetModalProvider>
+    </SetCoveredContext>
+  );
+}
 
 export function SheetModal({ isOpen, title, onClose, children }: SheetModalProps): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const sheetRef = useRef<BottomSheetModal>(null);
+  const setIsCovered = use(SetCoveredContext);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!isOpen) return;
     const sheet = sheetRef.current;
+    Keyboard.dismiss();
     sheet?.present();
-    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheet?.close();
-      return true;
-    });
+    setIsCovered(true);
     return () => {
-      backSubscription.remove();
       sheet?.close();
+      setIsCovered(false);
     };
-  }, [isOpen]);
+  }, [isOpen, setIsCovered]);
+
+  // A notification or an incoming share can open another screen underneath the sheet.
+  useEffect(() => {
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
+
+  useBackButton(isOpen, () => sheetRef.current?.close());
 
   return (
     <BottomSheetModal
@@ -50,7 +76,6 @@ export function SheetModal({ isOpen, title, onClose, children }: SheetModalProps
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >

@@ -67,6 +67,8 @@ export function MemoryListRow({
             source={thumbnailUri}
             recyclingKey={summary.id}
             cachePolicy="memory"
+            // The picture can be a whole page, which iOS would decode and cache at full size.
+            enforceEarlyResizing
             style={[styles.thumbnail, { borderColor: colors.divider }]}
           />
         ) : (

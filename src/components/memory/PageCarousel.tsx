@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { clamp, range } from "es-toolkit";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -89,7 +89,12 @@ function PageList({
       keyExtractor={String}
       getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
       onScroll={(event) => {
-        const scrolledPageIndex = Math.round(event.nativeEvent.contentOffset.x / width);
+        // iOS scrolls past either end.
+        const scrolledPageIndex = clamp(
+          Math.round(event.nativeEvent.contentOffset.x / width),
+          0,
+          pageCount - 1,
+        );
         if (scrolledPageIndex === visiblePageIndex.current) return;
         visiblePageIndex.current = scrolledPageIndex;
         onChangePage(scrolledPageIndex);

@@ -22,6 +22,7 @@ type PlayerCardProps = {
 };
 
 const SKIP_SEC = 15;
+const MIN_SEEK_DISTANCE_SEC = 0.5;
 const CONTROL_SIZE = 56;
 
 export function PlayerCard({
@@ -108,9 +109,12 @@ function Scrubber({
         maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.link}
         onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
-        onValueChange={(currentSec) =>
-          setDrag((currentDrag) => currentDrag && { ...currentDrag, currentSec })
-        }
+        onValueChange={(currentSec) => {
+          setDrag((currentDrag) => currentDrag && { ...currentDrag, currentSec });
+          // A screen reader changes the value without a drag.
+          if (!drag && Math.abs(currentSec - positionSec) >= MIN_SEEK_DISTANCE_SEC)
+            onSeek(currentSec);
+        }}
         onSlidingComplete={(finalSec) => {
           setDrag(null);
           onSeek(finalSec);

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -74,16 +75,23 @@ export function SectionRow(props: SectionRowProps): ReactNode {
         <View>
           {activeHighlight && (
             // Text reports no position for a range, but the text before the range has a height.
+            // On iOS a plain Text would allocate one bitmap of that whole height.
             <View
               key={`highlight-${section.start + activeHighlight.start}`}
               aria-hidden
               style={styles.measurement}
               onLayout={(event) => onLocateHighlight(event.nativeEvent.layout.height)}
             >
-              <ThemedText>{section.text.slice(0, activeHighlight.start + 1)}</ThemedText>
+              <SelectableText onSelect={noop}>
+                {section.text.slice(0, activeHighlight.start + 1)}
+              </SelectableText>
             </View>
           )}
-          <SelectableText key={section.start} onSelect={onSelect}>
+          <SelectableText
+            // iOS can ignore new highlights while the characters stay the same.
+            key={[section.start, section.text.length, activeHighlight?.start].join()}
+            onSelect={onSelect}
+          >
             <HighlightedText text={section.text} ranges={highlights} />
           </SelectableText>
         </View>

@@ -17,6 +17,7 @@ export function useMagicLinkRedemption(): void {
   const showError = useShowError();
   const reportUnexpectedError = useReportUnexpectedError();
   const pendingCode = useMagicLinkStore((state) => state.pendingCode);
+  const isPasswordOfferDue = useMagicLinkStore((state) => state.wasPasswordReplaced);
   const authStatus = useAuthStore((state) => state.status);
   const isLocked = useAppLockStore((state) => state.isLocked);
   const canRedeem = (authStatus === "signedIn" || authStatus === "signedOut") && !isLocked;
@@ -29,11 +30,7 @@ export function useMagicLinkRedemption(): void {
     const isSignedIn = authStatus === "signedIn";
     try {
       const { wasPasswordReplaced } = await signInWithMagicLink(services, code);
-      useMagicLinkStore.setState({ isReauthenticated: isSignedIn });
-      if (!wasPasswordReplaced) return;
-      offerPasswordReset(services.authGateway).catch((error: unknown) =>
-        showError(error, "The e-mail couldn't be sent. Try again from Settings."),
-      );
+      useMagicLinkStore.setState({ isReauthenticated: isSignedIn, wasPasswordReplaced });
     } catch (error) {
       reportUnexpectedError(error);
       const message = getUserMessage(error, "That link didn't work. Ask for a new one.");
@@ -48,6 +45,15 @@ export function useMagicLinkRedemption(): void {
   useEffect(() => {
     if (pendingCode && canRedeem) void redeemCode(pendingCode);
   }, [pendingCode, canRedeem]);
+
+  // Opening a session dismisses any dialog, so the offer waits for the session.
+  useEffect(() => {
+    if (!isPasswordOfferDue || authStatus !== "signedIn") return;
+    useMagicLinkStore.setState({ wasPasswordReplaced: false });
+    offerPasswordReset(services.authGateway).catch((error: unknown) =>
+      showError(error, "The e-mail couldn't be sent. Try again from Settings."),
+    );
+  }, [isPasswordOfferDue, authStatus, services, showError]);
 }
 
 async function offerPasswordReset(authGateway: AuthGateway): Promise<void> {

@@ -12,7 +12,9 @@ import {
   type AskRequest,
   type Question,
 } from "../../../domain/question";
+import { getDeviceTimeZone } from "../../services/getDeviceTimeZone";
 import { QUESTIONS_QUERY_KEY } from "../../services/queryClient";
+import { useAppLockStore } from "../../stores/appLockStore";
 import { useServices } from "../useServices";
 import { useLibrary } from "../useSession";
 
@@ -64,6 +66,7 @@ export function useConversation(): Conversation {
     try {
       const question = questionSchema.parse(await functionsClient.callFunction("ask", request));
       await questions.storeServerRecord(question);
+      if (useAppLockStore.getState().isLocked) return;
       AccessibilityInfo.announceForAccessibility(getAnswerText(question));
     } catch (error) {
       setUnanswered(
@@ -90,7 +93,7 @@ export function useConversation(): Conversation {
         questionId: randomUUID(),
         text,
         previousQuestionId: previousQuestion?.id ?? null,
-        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+        timeZone: getDeviceTimeZone(),
       });
     },
     retryQuestion: ({ request }) => void sendRequest(request),

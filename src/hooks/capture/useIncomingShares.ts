@@ -3,8 +3,7 @@ import { Mutex } from "async-mutex";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAppLockStore } from "../../stores/appLockStore";
-import { closeCaptureSheet } from "../../stores/captureSheetStore";
-import { showToast } from "../../stores/feedbackStore";
+import { resolveConfirmation, showToast } from "../../stores/feedbackStore";
 import { useServices } from "../useServices";
 import { useShowError } from "../useShowError";
 import { useOpenFiles } from "./useOpenFiles";
@@ -29,7 +28,8 @@ export function useIncomingShares(): void {
       throw error;
     });
     if (!share || useAppLockStore.getState().isLocked) return;
-    closeCaptureSheet();
+    // An open dialog belongs to the screen that the share is about to cover.
+    resolveConfirmation(false);
     try {
       if (share.files.length > 0) await openFiles(share.files);
       else if (share.text.trim()) navigation.navigate("NoteEditor", { sharedText: share.text });

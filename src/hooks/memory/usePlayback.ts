@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { clamp } from "es-toolkit";
 import { useCallback, useEffect, useState } from "react";
 
+import { useAppLockStore } from "../../stores/appLockStore";
 import type { AudioPlayback, PlaybackStatus } from "../../types/readerServices";
 import { useServices } from "../useServices";
 
@@ -28,6 +29,7 @@ export function usePlayback(uri: string | null, durationSec: number): Playback {
   const [player, setPlayer] = useState<AudioPlayback | null>(null);
   const [status, setStatus] = useState(INITIAL_STATUS);
   const [rate, setRate] = useState(1);
+  const isLocked = useAppLockStore((state) => state.isLocked);
 
   // Declared first, so that on unmount it pauses the player before the next effect releases it.
   useFocusEffect(useCallback(() => () => player?.pause(), [player]));
@@ -40,6 +42,11 @@ export function usePlayback(uri: string | null, durationSec: number): Playback {
     });
     return () => openedPlayer.release();
   }, [uri, openAudioPlayback]);
+
+  // expo-audio resumes by itself when the app returns to the foreground, before it is unlocked.
+  useEffect(() => {
+    if (isLocked && status.isPlaying) player?.pause();
+  }, [isLocked, status, player]);
 
   const seekTo = useCallback(
     (requestedSec: number) => {

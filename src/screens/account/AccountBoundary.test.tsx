@@ -6,7 +6,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { buildAuthUser } from "../../../dev/fakes/createFakeAccountServices";
 import { createFakeServices, type FakeServices } from "../../../dev/fakes/createFakeServices";
@@ -15,9 +15,11 @@ import { NetworkError } from "../../../domain/errors";
 import { RootProviders } from "../../navigation/RootProviders";
 import { writeAppLockSetting } from "../../services/account/appLockSetting";
 import { setAuthState } from "../../stores/authStore";
+import { showToast } from "../../stores/feedbackStore";
 import { AccountBoundary } from "./AccountBoundary";
 
 const USER = buildAuthUser("ada@tuckaway.test");
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 let services: FakeServices;
 
@@ -39,8 +41,8 @@ async function pressControl(name: string, role = "button") {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
-function findHomeTab() {
-  return screen.findByRole("tab", { name: "Home" });
+function findTasksTab() {
+  return screen.findByRole(TAB_ROLE, { name: "Tasks" });
 }
 
 describe("signed out", () => {
@@ -92,31 +94,45 @@ describe("signed in", () => {
 
     await pressControl("Retry");
 
-    expect(await findHomeTab()).toBeVisible();
+    expect(await findTasksTab()).toBeVisible();
   });
 
   it("reports a rendering error and offers a restart", async () => {
     const error = new Error("rendering failed");
     const consoleSpy = jest.spyOn(console, "error").mockImplementation();
     await renderApp();
-    await findHomeTab();
+    await findTasksTab();
     const subscribeSpy = jest.spyOn(services.networkMonitor, "subscribe").mockImplementation(() => {
       throw error;
     });
-    await pressControl("Settings", "tab");
+    await pressControl("Settings", TAB_ROLE);
     subscribeSpy.mockRestore();
     consoleSpy.mockRestore();
 
     await pressControl("Restart Tuckaway");
 
-    expect(await findHomeTab()).toBeVisible();
+    expect(await findTasksTab()).toBeVisible();
     expect(services.errorReporter.reportError).toHaveBeenCalledWith(error);
+  });
+
+  it("shows a toast that arrives after the session neither then nor to the next user", async () => {
+    await renderApp();
+    await findTasksTab();
+    services.authGateway.setCurrentUser(null);
+    await screen.findByLabelText("E-mail");
+
+    await act(async () => showToast("Sent to Ada"));
+    expect(screen.queryByText("Sent to Ada")).toBeNull();
+    services.authGateway.setCurrentUser(buildAuthUser("ben@tuckaway.test"));
+
+    await findTasksTab();
+    expect(screen.queryByText("Sent to Ada")).toBeNull();
   });
 
   it("leaves app lock off on a device without a passcode", async () => {
     jest.spyOn(services.deviceSecurity, "authenticateOwner").mockResolvedValue("unavailable");
     await renderApp();
-    await pressControl("Settings", "tab");
+    await pressControl("Settings", TAB_ROLE);
 
     await pressControl("App lock", "switch");
 
@@ -151,14 +167,14 @@ describe("with app lock on", () => {
       );
     await renderApp();
     await pressControl("Unlock");
-    const homeTab = await findHomeTab();
+    const tasksTab = await findTasksTab();
 
     await setAppState("background");
-    expect(homeTab).toBeOnTheScreen();
-    expect(homeTab).not.toBeVisible();
+    expect(tasksTab).toBeOnTheScreen();
+    expect(tasksTab).not.toBeVisible();
 
     await setAppState("active");
-    await waitFor(() => expect(homeTab).toBeVisible());
+    await waitFor(() => expect(tasksTab).toBeVisible());
   });
 
   it("holds a link until the unlock, and stays signed in when the link fails", async () => {
@@ -172,6 +188,6 @@ describe("with app lock on", () => {
     await pressControl("Unlock");
 
     expect(await screen.findByText(/can't be reached/)).toBeOnTheScreen();
-    expect(await findHomeTab()).toBeVisible();
+    expect(await findTasksTab()).toBeVisible();
   });
 });

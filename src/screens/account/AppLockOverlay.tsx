@@ -2,9 +2,11 @@ import { useEffect, type ReactNode } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { ActionButton } from "../../components/base/ActionButton";
+import { CoverableView } from "../../components/base/CoverableView";
 import { EmptyState } from "../../components/base/EmptyState";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
+import { useBackButton } from "../../components/base/useBackButton";
 import { useAppLock } from "../../hooks/account/useAppLock";
 import { useAppLockStore } from "../../stores/appLockStore";
 
@@ -13,20 +15,19 @@ export function AppLockOverlay({ children }: { children: ReactNode }): ReactNode
   const isLocked = useAppLockStore((state) => state.isLocked);
   const unlock = useAppLock();
 
-  useEffect(() => (isLocked ? blockHiddenInput() : undefined), [isLocked]);
+  // Neither the keyboard nor Android's back button may act on the hidden screen.
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+  useBackButton(isLocked, () => BackHandler.exitApp());
 
   return (
     <>
-      {/* A collapsable view would re-parent the native screens each time its props change. */}
-      <View
-        collapsable={false}
-        aria-hidden={isLocked}
-        style={[styles.content, isLocked && styles.hiddenContent]}
-      >
+      <CoverableView isCovered={isLocked} style={isLocked && styles.hiddenContent}>
         {children}
-      </View>
+      </CoverableView>
       {isLocked && (
-        <View aria-modal style={StyleSheet.absoluteFill}>
+        <View style={StyleSheet.absoluteFill}>
           <ScreenLayout>
             <EmptyState
               title="Tuckaway is locked"
@@ -48,17 +49,6 @@ export function AppLockOverlay({ children }: { children: ReactNode }): ReactNode
   );
 }
 
-/** Keeps the keyboard and Android's back button from acting on the hidden screen. */
-function blockHiddenInput(): () => void {
-  Keyboard.dismiss();
-  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-    BackHandler.exitApp();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   hiddenContent: { opacity: 0, pointerEvents: "none" },
 });

@@ -5,6 +5,7 @@ import { SettingsLayout } from "../../components/account/SettingsLayout";
 import { TopicCard } from "../../components/account/TopicCard";
 import { ActionButton } from "../../components/base/ActionButton";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
+import { ScreenWakeLock } from "../../components/base/ScreenWakeLock";
 import { ThemedText } from "../../components/base/ThemedText";
 import { useExport, type ExportControls } from "../../hooks/account/useExport";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
@@ -49,6 +50,7 @@ function ExportActions({
   if (state.status === "running") {
     return (
       <>
+        <ScreenWakeLock />
         <ExportProgressBar {...state.progress} />
         <ActionButton variant="secondary" label="Cancel" onPress={cancelExport} />
       </>

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { BackHandler } from "react-native";
 
 import { SignedOutLayout } from "../../components/account/SignedOutLayout";
 import { ActionButton } from "../../components/base/ActionButton";
 import { NoticeBanner, type NoticeBannerProps } from "../../components/base/NoticeBanner";
+import { useBackButton } from "../../components/base/useBackButton";
 import type { EmailedLink } from "../../hooks/account/useSendEmailedLink";
 import { clearRedemptionResult, useMagicLinkStore } from "../../stores/magicLinkStore";
 import { CheckEmailPanel } from "./CheckEmailPanel";
@@ -16,14 +16,7 @@ export function SignInScreen(props: SignInScreenProps): ReactNode {
   const [email, setEmail] = useState(props.expiredEmail ?? "");
   const [sentLink, setSentLink] = useState<EmailedLink | null>(null);
 
-  useEffect(() => {
-    if (!sentLink) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setSentLink(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [sentLink]);
+  useBackButton(sentLink !== null, () => setSentLink(null));
 
   function showSentLink(link: EmailedLink): void {
     setEmail(link.email);

@@ -37,6 +37,7 @@ export function AskScreen({ navigation, route }: TabScreenProps<"Ask">): ReactNo
   const [draft, setDraft] = useState<{ text: string; errorMessage?: string }>({
     text: route.params?.question ?? "",
   });
+  const [sentCount, setSentCount] = useState(0);
 
   const [appliedParams, setAppliedParams] = useState(route.params);
   if (route.params !== appliedParams) {
@@ -58,6 +59,7 @@ export function AskScreen({ navigation, route }: TabScreenProps<"Ask">): ReactNo
       return setDraft({ ...draft, errorMessage: "Not sent yet. Your question will wait here." });
     askQuestion(result.data);
     setDraft({ text: "" });
+    setSentCount(sentCount + 1);
   }
 
   function searchQuestion(questionText: string): void {
@@ -120,6 +122,8 @@ export function AskScreen({ navigation, route }: TabScreenProps<"Ask">): ReactNo
               onSearch={() => searchQuestion(draft.text)}
             />
             <QuestionComposer
+              // iOS applies a pending autocorrection on blur, which would restore the sent text.
+              key={sentCount}
               {...draft}
               onChangeText={(text) => setDraft({ text })}
               onSubmit={submitDraft}

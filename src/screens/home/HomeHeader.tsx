@@ -13,6 +13,7 @@ import { TouchTarget } from "../../components/base/TouchTarget";
 import { useThemeColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/tokens";
 import { CaptureDraftNotices } from "../capture/CaptureDraftNotices";
+import { TimeZoneNotice } from "../TimeZoneNotice";
 import { NoteDraftNotice, SyncNotice } from "./HomeNotices";
 
 type HomeHeaderProps = { area: LifeArea | null; onChangeArea: (area: LifeArea | null) => void };
@@ -49,6 +50,7 @@ export function HomeHeader({ area, onChangeArea }: HomeHeaderProps): ReactNode {
         <NoteDraftNotice />
         <CaptureDraftNotices />
       </View>
+      <TimeZoneNotice />
       <AreaFilter value={area} onChange={onChangeArea} />
     </View>
   );

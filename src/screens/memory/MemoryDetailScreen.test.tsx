@@ -6,6 +6,7 @@ import {
   pressButton,
   renderScreen,
 } from "../../../tests/component/renderScreen";
+import { setAppLocked } from "../../stores/appLockStore";
 
 const SCAN = { kind: "scan", mime: "image/jpeg" };
 const DOCUMENT = { kind: "document", mime: "application/pdf", fileName: "Policy.pdf" };
@@ -17,6 +18,12 @@ async function renderProcessedMemory(fields, sections, target = {}) {
   await session.services.remoteDatabase.completeProcessing("memory-1", sections);
   await renderScreen(session, "MemoryDetail", { memoryId: "memory-1", ...target });
   return session;
+}
+
+async function selectText(start: number, end: number) {
+  // fireEvent skips a read-only TextInput, which on iOS does report its selection.
+  const { onSelectionChange } = (await screen.findByTestId("selectable-text")).props;
+  act(() => onSelectionChange({ nativeEvent: { selection: { start, end } } }));
 }
 
 describe("a scan", () => {
@@ -38,6 +45,15 @@ describe("a scan", () => {
     await pressButton("Next match");
 
     expect(screen.getByText("Page 3 of 3")).toBeOnTheScreen();
+  });
+
+  it("drops the selection when its page is turned", async () => {
+    await renderProcessedMemory(SCAN, PAGES);
+    await selectText(0, 4);
+
+    await pressButton("Next page");
+
+    expect(screen.queryByText("Make task from selection")).toBeNull();
   });
 
   it("saves a correction to the page that is open", async () => {
@@ -93,12 +109,28 @@ describe("a recording", () => {
     expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
   });
 
+  it("pauses when the app locks", async () => {
+    await renderProcessedMemory(MEETING, PARAGRAPHS);
+    fireEvent.press(await screen.findByRole("button", { name: "Play", disabled: false }));
+
+    await act(async () => setAppLocked(true));
+
+    expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
+  });
+
+  it("seeks when a screen reader adjusts the scrubber", async () => {
+    await renderProcessedMemory(MEETING, PARAGRAPHS);
+    await screen.findByRole("button", { name: "Play", disabled: false });
+
+    fireEvent(screen.getByLabelText("Playback position"), "valueChange", 90);
+
+    expect(screen.getByTestId("playback-position")).toHaveTextContent("1:30");
+  });
+
   it("makes a task from the system's text selection", async () => {
     await renderProcessedMemory(MEETING, PARAGRAPHS.slice(1));
 
-    // fireEvent skips a read-only TextInput, which on iOS does report its selection.
-    const { onSelectionChange } = (await screen.findByTestId("selectable-text")).props;
-    act(() => onSelectionChange({ nativeEvent: { selection: { start: 8, end: 24 } } }));
+    await selectText(8, 24);
     await pressButton("Make task from selection");
 
     expect(await screen.findByLabelText("Title")).toHaveDisplayValue("call the plumber");
@@ -162,6 +194,15 @@ describe("a note", () => {
 
     expect(await screen.findByText(/has changed since the answer/)).toBeOnTheScreen();
     expect(screen.queryByTestId("highlight")).toBeNull();
+  });
+
+  it("is hidden from screen readers while its menu is open", async () => {
+    await renderNote("Buy stamps");
+
+    await pressButton("More actions");
+
+    await screen.findByRole("button", { name: "Copy the text" });
+    expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
   });
 
   it("shows at most five suggestions", async () => {

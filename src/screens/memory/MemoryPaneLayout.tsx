@@ -18,10 +18,22 @@ export function MemoryPaneLayout({
   children,
 }: MemoryPaneLayoutProps): ReactNode {
   const { target, closeMemory } = selection;
-  const detailPane = target ? (
-    <MemoryDetailPane key={target.memoryId} target={target} isSidePane onClose={closeMemory} />
-  ) : (
-    <EmptyState icon="albums-outline" title="Nothing open" message={emptyMessage} />
+  return (
+    <TwoPaneLayout
+      detailPane={
+        target && (
+          <MemoryDetailPane
+            key={target.memoryId}
+            target={target}
+            isSidePane
+            onClose={closeMemory}
+          />
+        )
+      }
+      emptyPane={<EmptyState icon="albums-outline" title="Nothing open" message={emptyMessage} />}
+      onCloseDetail={closeMemory}
+    >
+      {children}
+    </TwoPaneLayout>
   );
-  return <TwoPaneLayout detailPane={detailPane}>{children}</TwoPaneLayout>;
 }

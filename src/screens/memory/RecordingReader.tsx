@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { getUserMessage } from "../../../domain/errors";
 import { locateOffset } from "../../../domain/memoryText";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
+import { ScreenWakeLock } from "../../components/base/ScreenWakeLock";
 import { PlayerCard } from "../../components/memory/PlayerCard";
 import { useRecordingUri } from "../../hooks/memory/useMediaUris";
 import { usePlayback } from "../../hooks/memory/usePlayback";
@@ -49,6 +50,7 @@ export function RecordingReader({ content, cursor }: ReaderProps): ReactNode {
 
   return (
     <>
+      {isPlaying && <ScreenWakeLock />}
       <View style={styles.player}>
         {uriQuery.isError ? (
           <NoticeBanner

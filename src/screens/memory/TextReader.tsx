@@ -96,6 +96,8 @@ export const TextReader = memo(function TextReader({
         renderItem={renderSection}
         maintainVisibleContentPosition={{ disabled: page !== undefined }}
         keyboardShouldPersistTaps="handled"
+        // Android would scroll to a section's edge when a long press focuses it.
+        scrollsChildToFocus={false}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

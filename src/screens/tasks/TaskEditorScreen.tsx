@@ -8,7 +8,12 @@ export function TaskEditorScreen({ navigation, route }: RootScreenProps<"TaskEdi
   const goBack = (): void => navigation.goBack();
   return (
     <ScreenLayout>
-      <TaskEditorPane target={route.params} onBack={goBack} onClose={goBack} />
+      <TaskEditorPane
+        key={route.params.taskId}
+        target={route.params}
+        onBack={goBack}
+        onClose={goBack}
+      />
     </ScreenLayout>
   );
 }

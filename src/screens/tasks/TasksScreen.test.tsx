@@ -133,3 +133,28 @@ it("asks on a tablet before another task replaces unsaved changes", async () => 
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
+
+it("keeps unsaved changes when the window becomes too narrow for two panes", async () => {
+  setWindowWidth(1024);
+  const session = await createSessionWithTask();
+  await renderScreen(session, "Main", { screen: "Tasks" });
+  await pressButton(TITLE);
+  await pressButton("Health");
+
+  await act(async () => setWindowWidth(744));
+  await pressButton("Save");
+
+  await expectStoredTask(session, { area: "health" });
+});
+
+it("offers a restart after a change of time zone", async () => {
+  const { navigation } = await renderScreen(await createSessionWithTask(), "Main");
+  expect(screen.queryByText("Restart")).toBeNull();
+  const optionsSpy = jest.spyOn(Intl.DateTimeFormat.prototype, "resolvedOptions");
+
+  optionsSpy.mockReturnValue({ timeZone: "Pacific/Chatham" });
+  await act(async () => navigation.navigate("Main", { screen: "Tasks" }));
+
+  expect(await screen.findByRole("button", { name: "Restart" })).toBeOnTheScreen();
+  optionsSpy.mockRestore();
+});

@@ -8,6 +8,7 @@ import { TwoPaneLayout, useHasTwoPanes } from "../../components/base/TwoPaneLayo
 import { DISCARD_CHANGES_PROMPT } from "../../hooks/useEditorSubmit";
 import { confirmDiscard } from "../../hooks/useDiscardConfirmation";
 import type { TabScreenProps } from "../../types/navigation";
+import { TimeZoneNotice } from "../TimeZoneNotice";
 import { TaskEditorPane, type TaskTarget } from "./TaskEditorPane";
 import { TaskList } from "./TaskList";
 
@@ -33,7 +34,7 @@ export function TasksScreen({ navigation }: TabScreenProps<"Tasks">): ReactNode 
     else navigation.navigate("TaskEditor", target);
   }
 
-  const detailPane = pane.target ? (
+  const detailPane = pane.target && (
     <TaskEditorPane
       key={pane.openCount}
       target={pane.target}
@@ -44,7 +45,8 @@ export function TasksScreen({ navigation }: TabScreenProps<"Tasks">): ReactNode 
         isPaneDirty.current = isDirty;
       }}
     />
-  ) : (
+  );
+  const emptyPane = (
     <EmptyState
       icon="create-outline"
       title="Nothing open"
@@ -54,12 +56,17 @@ export function TasksScreen({ navigation }: TabScreenProps<"Tasks">): ReactNode 
 
   return (
     <ScreenLayout hasTabBar>
-      <TwoPaneLayout detailPane={detailPane}>
+      <TwoPaneLayout
+        detailPane={detailPane}
+        emptyPane={emptyPane}
+        onCloseDetail={() => void switchPane(null)}
+      >
         <ScreenHeader title="Tasks">
           <ActionButton icon="add" label="New task" onPress={() => openTask({})} />
         </ScreenHeader>
+        <TimeZoneNotice />
         <TaskList
-          selectedTaskId={hasTwoPanes ? pane.target?.taskId : undefined}
+          selectedTaskId={pane.target?.taskId}
           onOpenTask={(taskId) => openTask({ taskId })}
         />
       </TwoPaneLayout>
