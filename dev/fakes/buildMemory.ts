@@ -1,29 +1,14 @@
 import type { Memory } from "../../domain/memory";
+import { buildNewMemory } from "../../src/services/library/newMemory";
 
 /** Returns a `ready` note with `fields` in place of the defaults. */
 export function buildMemory(fields: Partial<Memory> = {}): Memory {
   return {
-    id: "memory-1",
-    userId: "user-1",
+    ...buildNewMemory("user-1", { id: "memory-1", kind: "note", title: null, area: "none" }),
     createdAt: 0,
     updatedAt: 0,
-    deletedAt: null,
-    kind: "note",
-    title: null,
-    area: "none",
-    body: null,
-    mediaIds: [],
-    mediaMime: null,
-    fileName: null,
-    durationSec: null,
     status: "ready",
     revision: 0,
-    transcript: null,
-    extractedText: null,
-    pageCount: null,
-    progress: null,
-    errorMessage: null,
-    failedStep: null,
     ...fields,
   };
 }
