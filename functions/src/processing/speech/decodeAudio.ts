@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-import { UserFacingError } from "../../../../domain/errors";
+import { UnreadableFileError } from "../mediaErrors";
 import { countFrames, FRAME_SAMPLE_COUNT, SAMPLE_RATE, type FrameRange } from "./audioFormat";
 
 const DECODE_TIMEOUT_MS = 5 * 60_000;
@@ -65,7 +65,8 @@ async function* runDecoder(audioPath: string, startSample: number): AsyncGenerat
   }
   if (decoder.signalCode) throw new Error(`ffmpeg ended with signal=${decoder.signalCode}`);
   if (decoder.exitCode !== 0 || outputSizeBytes === 0) {
-    throw new UserFacingError(
+    throw new UnreadableFileError(
+      "damaged",
       `ffmpeg ended with exitCode=${decoder.exitCode}, outputSizeBytes=${outputSizeBytes}`,
       "This recording is damaged, so it couldn't be transcribed. The audio is still saved.",
     );

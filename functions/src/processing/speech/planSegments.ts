@@ -1,5 +1,5 @@
-import { UserFacingError } from "../../../../domain/errors";
 import { MAX_RECORDING_DURATION_SEC } from "../../../../domain/limits";
+import { UnreadableFileError } from "../mediaErrors";
 import { computeEnergy, convertSecondsToFrames, getMidpoint, type FrameRange } from "./audioFormat";
 import { findMinimumWindow } from "./findMinimumWindow";
 
@@ -29,7 +29,8 @@ async function measureFrameEnergies(frames: AsyncIterable<Int16Array>): Promise<
   for await (const frame of frames) {
     energies.push(computeEnergy(frame));
     if (energies.length > convertSecondsToFrames(MAX_DURATION_SEC)) {
-      throw new UserFacingError(
+      throw new UnreadableFileError(
+        "over-limit",
         `decoded audio exceeds MAX_DURATION_SEC=${MAX_DURATION_SEC}`,
         "Recordings of up to 3 hours can be transcribed, and this one is longer. The audio is still saved.",
       );
