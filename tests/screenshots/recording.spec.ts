@@ -20,9 +20,16 @@ test("recorder", async ({ page, context }) => {
 
   await page.setViewportSize(VIEWPORTS.phone);
   await page.emulateMedia({ colorScheme: "light" });
+  await getButton(page, "Resume").click();
+  await page.evaluate((offsetMs) => {
+    const getRealTime = Date.now;
+    Date.now = () => getRealTime() + offsetMs;
+  }, 29 * 60_000);
+  await expect(getVisibleText(page, /Less than a minute left/)).toBeVisible();
+  await saveScreenshot(page, "recorder-last-minute");
+
   await getButton(page, "Discard").click();
   await expect(getVisibleText(page, "Discard this recording?")).toBeVisible();
-  await saveScreenshot(page, "recorder-discard");
   await getButton(page, "Discard").last().click();
 
   await context.clearPermissions();

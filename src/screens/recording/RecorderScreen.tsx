@@ -59,7 +59,7 @@ function RecorderContent({ session, phase, startRecording }: RecordingHandle): R
         <EmptyState
           icon="mic-off-outline"
           title="Tuckaway can't hear you"
-          message="Allow the microphone in your settings to record voice notes and meetings. It's only on while you record."
+          message="Allow the microphone in your settings to record voice notes and meetings."
         >
           <ActionButton label="Open settings" onPress={() => void openAppSettings()} />
         </EmptyState>

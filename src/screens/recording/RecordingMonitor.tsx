@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { formatDuration } from "../../../domain/format";
-import type { RecordingKind } from "../../../domain/memory";
 import { AnnouncedText } from "../../components/base/AnnouncedText";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
 import { SurfaceCard } from "../../components/base/SurfaceCard";
@@ -14,7 +13,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import type { RecordingSession } from "../../services/recording/RecordingSession";
 import { STATUS_INTERVAL_MS, type RecordingPhase } from "../../services/recording/recordingState";
 import { MAX_CONTENT_WIDTH, spacing } from "../../theme/tokens";
-import { formatDurationLimit, selectNotice } from "./recorderMessages";
+import { formatDurationLimit, selectHint, selectNotice } from "./recorderMessages";
 
 const PHASE_LABELS: Partial<Record<RecordingPhase, string>> = {
   starting: "Getting ready",
@@ -24,14 +23,6 @@ const PHASE_LABELS: Partial<Record<RecordingPhase, string>> = {
   saving: "Saving",
   saved: "Saved",
 };
-
-const HINTS: Record<RecordingKind, string> = {
-  voice: "Just talk. Tuckaway writes down what you say in English.",
-  meeting: "Let everyone know you're recording, and keep the microphone close to them.",
-};
-
-const OFFLINE_HINT =
-  "You're offline. This saves here, and is written down once you're back online.";
 
 /** The part of the recorder that changes with every status update. */
 export function RecordingMonitor({ session }: { session: RecordingSession }): ReactNode {
@@ -70,7 +61,7 @@ export function RecordingMonitor({ session }: { session: RecordingSession }): Re
           <NoticeBanner {...notice} />
         ) : (
           <ThemedText variant="secondary" color="mutedText" style={styles.hint}>
-            {isOnline ? HINTS[kind] : OFFLINE_HINT}
+            {selectHint(state, kind, isOnline)}
           </ThemedText>
         )}
       </View>

@@ -48,6 +48,21 @@ export function selectNotice(state: RecordingState, kind: RecordingKind): Notice
   };
 }
 
+/** Returns the line that is shown when there is no notice. */
+export function selectHint(
+  { phase }: RecordingState,
+  kind: RecordingKind,
+  isOnline: boolean,
+): string {
+  if (phase === "paused")
+    return "Take your time. Resume to carry on, or tap Stop to save what you have.";
+  if (!isOnline)
+    return "You're offline. This saves here, and is written down once you're back online.";
+  return kind === "meeting"
+    ? "Let everyone know you're recording, and keep the microphone close to them."
+    : "Just talk, then tap Stop to save. Tuckaway writes down anything said in English.";
+}
+
 /** Explains a stop that the user did not ask for. */
 export function describeStop(reason: Exclude<StopReason, "user">, kind: RecordingKind): string {
   return reason === "limit"
