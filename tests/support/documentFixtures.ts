@@ -2,8 +2,7 @@ import { mapValues } from "es-toolkit";
 import { strToU8, zipSync } from "fflate";
 import { PDFDocument, PDFHexString } from "pdf-lib";
 
-import { loadPdf } from "../../functions/src/processing/documents/loadPdf";
-import { renderPdfPage } from "../../functions/src/processing/documents/renderPdfPage";
+import { openPdfRenderer } from "../../functions/src/processing/documents/pdfRenderer";
 
 /** An A4 page with a text layer, a JPEG that fills it, or both. */
 type PageContent = { text?: string; image?: Uint8Array; fontSize?: number };
@@ -35,10 +34,10 @@ export function buildPasswordProtectedPdf(): Promise<Buffer> {
   });
 }
 
-/** Returns a JPEG of a printed page. It uses the fonts that pdf.js ships, not the system's. */
+/** Returns a JPEG of a printed page. It uses the fonts that PDFium ships, not the system's. */
 export async function renderPrintedPage(text: string): Promise<Buffer> {
-  const pdf = await loadPdf(await buildPdf([{ text: `\n\n${text}`, fontSize: 20 }]));
-  return renderPdfPage(await pdf.getPage(1), "display").finally(() => pdf.destroy());
+  const renderer = await openPdfRenderer(await buildPdf([{ text: `\n\n${text}`, fontSize: 20 }]));
+  return renderer.renderPage(0, "display").finally(renderer.close);
 }
 
 export function buildParagraphXml(text: string): string {

@@ -4,7 +4,6 @@ import {
   MAX_DOCUMENT_OCR_PAGE_COUNT,
   MAX_DOCUMENT_PAGE_COUNT,
   MAX_DOCUMENT_TEXT_LENGTH,
-  MAX_IMAGE_PIXEL_COUNT,
   MAX_UNZIPPED_DOCX_BYTES,
 } from "../../../../domain/limits";
 import { UnreadableFileError } from "../mediaErrors";
@@ -48,15 +47,6 @@ export function validateOcrPageCount(pageCount: number): void {
   throw createOverLimitError(
     `pageCount=${pageCount} exceeds MAX_DOCUMENT_OCR_PAGE_COUNT=${MAX_DOCUMENT_OCR_PAGE_COUNT}`,
     `This PDF has ${pageCount} scanned pages, and Tuckaway reads up to ${MAX_DOCUMENT_OCR_PAGE_COUNT}.`,
-  );
-}
-
-export function validateScanPixelCount(pixelCount: number): void {
-  if (pixelCount <= MAX_IMAGE_PIXEL_COUNT) return;
-  throw new UnreadableFileError(
-    "over-limit",
-    `pixelCount=${pixelCount} exceeds MAX_IMAGE_PIXEL_COUNT=${MAX_IMAGE_PIXEL_COUNT}`,
-    `This PDF has a page scanned at more than the ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels that Tuckaway reads. Scan it again at 600 dpi or less.`,
   );
 }
 

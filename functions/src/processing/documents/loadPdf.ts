@@ -5,9 +5,6 @@ import type { PDFDocumentProxy } from "pdfjs-dist";
 import { MAX_IMAGE_PIXEL_COUNT } from "../../../../domain/limits";
 import { createDamagedError, createPasswordError } from "./documentErrors";
 
-const IMAGE_SIZE_PATTERN =
-  /\/(?:Width|Height)\s(\d{1,9})\b(?:(?!endobj)[^]){0,400}?\/(?:Width|Height)\s(\d{1,9})\b/g;
-
 export async function loadPdf(bytes: Buffer): Promise<PDFDocumentProxy> {
   // An ES module, which the CommonJS bundle can only import dynamically.
   const { getDocument, VerbosityLevel } = await import("pdfjs-dist/legacy/build/pdf.mjs");
@@ -29,16 +26,4 @@ export async function loadPdf(bytes: Buffer): Promise<PDFDocumentProxy> {
     const needsPassword = error instanceof Error && error.name === "PasswordException";
     throw needsPassword ? createPasswordError() : createDamagedError(error);
   }
-}
-
-/**
- * pdf.js leaves out an image above `maxImageSize` without reporting it, which would make a scan
- * look blank. An image's dictionary is never compressed, so its size can be read from the bytes.
- */
-export function findLargestImagePixelCount(bytes: Buffer): number {
-  let largestPixelCount = 0;
-  for (const [, firstSide, secondSide] of bytes.toString("latin1").matchAll(IMAGE_SIZE_PATTERN)) {
-    largestPixelCount = Math.max(largestPixelCount, Number(firstSide) * Number(secondSide));
-  }
-  return largestPixelCount;
 }

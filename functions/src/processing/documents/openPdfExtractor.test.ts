@@ -6,6 +6,7 @@ import { MAX_DOCUMENT_OCR_PAGE_COUNT } from "../../../../domain/limits";
 import { PDF_MIME } from "../../../../domain/media";
 import { buildPdf, renderPrintedPage } from "../../../../tests/support/documentFixtures";
 import { extractDocument } from "../../../../tests/support/extractDocument";
+import { recognizePage } from "../ocr/recognizePage";
 import { openPdfExtractor } from "./openPdfExtractor";
 
 async function extractPageTexts(pdf: Buffer) {
@@ -63,6 +64,19 @@ describe("text layer", () => {
     expect(Math.min(...ys)).toBeCloseTo(-info.trimOffsetTop / height, 2);
     expect(Math.max(...ys)).toBeCloseTo((info.height - info.trimOffsetTop) / height, 2);
   });
+});
+
+it("draws text whose font is neither embedded nor installed", async () => {
+  const pdf = await buildPdf([{}], (document) => {
+    const [{ context }, { node }] = [document, document.getPage(0)];
+    const font = context.obj({ Type: "Font", Subtype: "TrueType", BaseFont: "Uninstalled" });
+    node.setFontDictionary(PDFName.of("F1"), context.register(font));
+    node.addContentStream(context.register(context.stream("BT /F1 40 Tf 60 700 Td (Rent) Tj ET")));
+  });
+
+  const { units } = await extractDocument(pdf, PDF_MIME);
+
+  expect((await recognizePage(units[0].pageImage)).text).toContain("Rent");
 });
 
 describe("form values", () => {

@@ -3,11 +3,12 @@ import type { PDFPageProxy } from "pdfjs-dist";
 import type { Extractor } from "../extractor";
 import { createThumbnail } from "../images/createThumbnail";
 import { buildPdfPageText, type PageText } from "./buildPdfPageText";
-import { createDamagedError, validatePageCount, validateScanPixelCount } from "./documentErrors";
-import { findLargestImagePixelCount, loadPdf } from "./loadPdf";
+import { createDamagedError, validatePageCount } from "./documentErrors";
+import { hasScanSizedImage } from "./hasScanSizedImage";
+import { loadPdf } from "./loadPdf";
+import { openPdfRenderer, type PdfRenderer } from "./pdfRenderer";
 import { planPdfOcr, type PagePlan } from "./planPdfOcr";
 import { readPdfRuns } from "./readPdfRuns";
-import { hasScanSizedImage, renderPdfPage } from "./renderPdfPage";
 
 type ExtractedPage = PageText & { isUnclear: boolean; pageImage: Buffer };
 
@@ -17,12 +18,11 @@ const MIN_OCR_LENGTH_RATIO = 1.2;
 export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
   const pdf = await loadPdf(bytes);
   let plans: PagePlan[];
+  let renderer: PdfRenderer;
   try {
     validatePageCount(pdf.numPages);
     plans = planPdfOcr(await readPdfRuns(pdf));
-    if (plans.some(({ textLayer }) => textLayer === "missing")) {
-      validateScanPixelCount(findLargestImagePixelCount(bytes));
-    }
+    renderer = await openPdfRenderer(bytes);
   } catch (error) {
     await pdf.destroy();
     throw createDamagedError(error);
@@ -35,27 +35,36 @@ export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
       const plan = plans[pageIndex];
       if (!plan) throw new RangeError(`pageIndex=${pageIndex} exceeds pageCount=${plans.length}`);
       const page = await pdf.getPage(pageIndex + 1);
-      const { pageImage, ...content } = await extractPage(page, plan).finally(() => page.cleanup());
+      const { pageImage, ...content } = await extractPage(renderer, page, plan);
       return {
         sections: [{ ...content, pageIndex, startSec: null }],
         pageImage,
         thumbnail: pageIndex === 0 ? await createThumbnail(pageImage) : undefined,
       };
     },
-    close: () => pdf.destroy(),
+    close: () => pdf.destroy().finally(renderer.close),
   };
 }
 
-async function extractPage(page: PDFPageProxy, plan: PagePlan): Promise<ExtractedPage> {
+async function extractPage(
+  renderer: PdfRenderer,
+  page: PDFPageProxy,
+  plan: PagePlan,
+): Promise<ExtractedPage> {
+  const pageIndex = page.pageNumber - 1;
   const viewport = page.getViewport({ scale: 1 });
   const layerText = buildPdfPageText(plan, viewport);
   const isSparse = plan.textLayer === "sparse";
   const needsOcr = plan.textLayer === "missing" || (isSparse && (await hasScanSizedImage(page)));
   if (!needsOcr || !plan.isOcrAllowed) {
-    return { ...layerText, isUnclear: needsOcr, pageImage: await renderPdfPage(page, "display") };
+    return {
+      ...layerText,
+      isUnclear: needsOcr,
+      pageImage: await renderer.renderPage(pageIndex, "display"),
+    };
   }
 
-  const pageImage = await renderPdfPage(page, "ocr");
+  const pageImage = await renderer.renderPage(pageIndex, "ocr");
   const { recognizePage } = await import("../ocr/recognizePage");
   const recognized = await recognizePage(pageImage);
   if (isSparse && recognized.text.length < layerText.text.length * MIN_OCR_LENGTH_RATIO) {
