@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit";
+import { memoize, uniq } from "es-toolkit";
 
 import type { FileStore } from "../../src/types/storage";
 
@@ -8,6 +8,8 @@ export interface BlobStorage {
   set(path: string, blob: Blob): Promise<void>;
   delete(path: string): Promise<void>;
   keys(): Promise<string[]>;
+  /** The default filters `keys`. */
+  listDescendants?(directoryPath: string): string[];
 }
 
 /** A FileStore whose URIs are `blob:` URLs. `importFile` accepts `blob:` and `data:` URLs. */
@@ -19,6 +21,7 @@ export function createBlobFileStore(storage: BlobStorage): FileStore {
   }
 
   async function listDescendants(directoryPath: string): Promise<string[]> {
+    if (storage.listDescendants) return storage.listDescendants(directoryPath);
     return (await storage.keys()).filter((path) => path.startsWith(`${directoryPath}/`));
   }
 
@@ -53,12 +56,24 @@ export function createBlobFileStore(storage: BlobStorage): FileStore {
   };
 }
 
+/** As on a device, listing or deleting a directory costs nothing for the files outside it. */
 export function createInMemoryFileStore(): FileStore {
   const blobs = new Map<string, Blob>();
+  const getDescendantPaths = memoize<(directoryPath: string) => Set<string>>(() => new Set());
+  const listAncestorSets = (path: string): Set<string>[] =>
+    [...path.matchAll(/\//g)].map(({ index }) => getDescendantPaths(path.slice(0, index)));
+
   return createBlobFileStore({
     get: async (path) => blobs.get(path),
-    set: async (path, blob) => void blobs.set(path, blob),
-    delete: async (path) => void blobs.delete(path),
+    async set(path, blob) {
+      blobs.set(path, blob);
+      for (const descendantPaths of listAncestorSets(path)) descendantPaths.add(path);
+    },
+    async delete(path) {
+      blobs.delete(path);
+      for (const descendantPaths of listAncestorSets(path)) descendantPaths.delete(path);
+    },
     keys: async () => [...blobs.keys()],
+    listDescendants: (directoryPath) => [...getDescendantPaths(directoryPath)],
   });
 }

@@ -1,4 +1,4 @@
-import { cloneDeep } from "es-toolkit";
+import { cloneDeep, sortBy } from "es-toolkit";
 
 import { createEmitter } from "../../src/services/createEmitter";
 import type { Unsubscribe } from "../../src/types/backend";
@@ -12,7 +12,8 @@ export type FakeDocumentStore = {
   /** In version order. */
   listDocuments(collectionName: string): RemoteDocument[];
   readPage(query: PageQuery): RemoteDocument[];
-  setDocument(collectionName: string, id: string, fields: DocumentFields): void;
+  /** `version` defaults to one above every other. Documents of one collection cannot share one. */
+  setDocument(collectionName: string, id: string, fields: DocumentFields, version?: number): void;
   updateDocument(collectionName: string, id: string, fields: DocumentFields): void;
   subscribeToWrites(listener: (collectionName: string) => void): Unsubscribe;
 };
@@ -30,18 +31,16 @@ export function createFakeDocumentStore(): FakeDocumentStore {
 
   const store: FakeDocumentStore = {
     getDocument: (collectionName, id) => getCollection(collectionName).get(id) ?? null,
-    listDocuments: (collectionName) => [...getCollection(collectionName).values()],
+    listDocuments: (collectionName) =>
+      sortBy([...getCollection(collectionName).values()], ["version"]),
     readPage: ({ collectionName, userId, after, limit }) =>
       store
         .listDocuments(collectionName)
         .filter(({ fields, version }) => fields.userId === userId && version > after.version)
         .slice(0, limit),
-    setDocument(collectionName, id, fields) {
-      latestVersion += VERSION_STEP_MICROSECONDS;
-      const documents = getCollection(collectionName);
-      // Inserting anew keeps the map in version order.
-      documents.delete(id);
-      documents.set(id, { id, version: latestVersion, fields: cloneDeep(fields) });
+    setDocument(collectionName, id, fields, version = latestVersion + VERSION_STEP_MICROSECONDS) {
+      latestVersion = Math.max(latestVersion, version);
+      getCollection(collectionName).set(id, { id, version, fields: cloneDeep(fields) });
       emitter.emit(collectionName);
     },
     updateDocument(collectionName, id, fields) {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { subYears } from "date-fns";
 import { range } from "es-toolkit";
-import { FieldValue } from "firebase-admin/firestore";
+import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import { signInWithEmailAndPassword, signOut } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
 import { afterAll, afterEach, expect, it, vi } from "vitest";
@@ -152,16 +152,30 @@ it("keeps an unsent task while the sign-in has expired, and sends it afterwards"
   await expect.poll(async () => (await firestore.doc(`tasks/${id}`).get()).exists).toBe(true);
 });
 
+it("reads a read-only document in a transaction without a write", async () => {
+  const { client, remoteDatabase } = await openEmulatorDevice();
+  const address = { collectionName: "textParts", userId: client.user.uid, id: randomUUID() };
+  const fields = { userId: address.userId };
+  await firestore
+    .doc(`textParts/${address.id}`)
+    .set({ ...fields, serverUpdatedAt: Timestamp.now() });
+
+  const read = remoteDatabase.runTransaction(address, async (result) => ({ write: null, result }));
+
+  await expect(read).resolves.toMatchObject({ fields });
+});
+
 it("pulls more than a page of documents that share one server timestamp", async () => {
   const device = await openEmulatorDevice();
   device.setOnline(false);
   const ids = range(RECORD_PAGE_SIZE + 20).map(() => randomUUID());
+  const serverUpdatedAt = Timestamp.fromMillis(Date.now() - 60_000);
   const batch = firestore.batch();
   for (const id of ids) {
     batch.set(firestore.doc(`tasks/${id}`), {
       ...TASK_FIELDS,
       ...buildNewRecordFields(id, device.client.user.uid),
-      serverUpdatedAt: FieldValue.serverTimestamp(),
+      serverUpdatedAt,
     });
   }
   await batch.commit();

@@ -11,6 +11,7 @@ import type { SyncContext } from "../sync/syncContext";
 import { createMediaUploader } from "./mediaUploader";
 import type { MemoryJournal } from "./memoryJournal";
 import { resolveMemoryChange } from "./resolveMemoryChange";
+import { resolveCorrectionChange } from "./sectionCorrections";
 import { buildVisibleMemory } from "./visibleMemory";
 
 const TEXT_FIELDS = ["title", "body", "transcript", "extractedText"] as const;
@@ -45,6 +46,7 @@ export function createLibraryStores(context: SyncContext, journal: MemoryJournal
   const corrections = createEntryStore(context, {
     name: COLLECTIONS.corrections,
     recordSchema: correctionSchema,
+    resolveChange: resolveCorrectionChange,
     prepareWrite: (transitions) =>
       journal.beginChange(listMemoryIds(transitions).map((id) => ({ id, isTextChanged: true }))),
   });

@@ -5,7 +5,7 @@ import type { Memory } from "../../../domain/memory";
 import { idSchema } from "../../../domain/record";
 import { sliceText } from "../../../domain/truncateText";
 import type { NewMediaMemory } from "../../types/library";
-import { MARKER_VALUE } from "../sync/keyDirectory";
+import { openStoredSet } from "../sync/storedSet";
 import { importMedia } from "./importMedia";
 import type { LibraryStores } from "./libraryStores";
 import { buildMemoryDirectoryPath } from "./memoryPaths";
@@ -19,7 +19,7 @@ export type MediaMemoryCreator = {
 
 export function createMediaMemoryCreator({ context, memories }: LibraryStores): MediaMemoryCreator {
   const { fileStore, lifecycle, statusStore, userId } = context;
-  const importMarkers = context.openKeyDirectory("imports");
+  const importMarkers = openStoredSet(context, "imports");
   // Neither a repeated save nor the clean-up may touch the files of a save in progress.
   const mutex = new Mutex();
   const runExclusive = (write: () => Promise<void>): Promise<void> =>
@@ -27,16 +27,16 @@ export function createMediaMemoryCreator({ context, memories }: LibraryStores): 
 
   async function importMemory(memory: NewMediaMemory): Promise<void> {
     if (await memories.readEntry(idSchema.parse(memory.id))) return;
-    await importMarkers.writeValues([[memory.id, MARKER_VALUE]]);
+    await importMarkers.addItems([memory.id]);
     const mediaIds = await importMedia(context, memory);
     await memories.insertRecord(buildMediaMemory(userId, memory, mediaIds));
   }
 
   async function clearImportMarkers(): Promise<void> {
-    for (const memoryId of [...(await importMarkers.getIds())]) {
+    for (const memoryId of [...(await importMarkers.getItems())]) {
       const isAbandoned = (await memories.readEntry(memoryId)) === null;
       if (isAbandoned) await fileStore.deletePath(buildMemoryDirectoryPath(userId, memoryId));
-      await importMarkers.removeValues([memoryId]);
+      await importMarkers.removeItems([memoryId]);
     }
   }
 

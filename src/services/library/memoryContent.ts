@@ -1,7 +1,8 @@
-import { chunk, groupBy } from "es-toolkit";
+import { chunk } from "es-toolkit";
 
 import type { Memory } from "../../../domain/memory";
 import { buildMemoryText, buildNoteText, type MemoryText } from "../../../domain/memoryText";
+import { buildCorrectionId } from "../../../domain/textSection";
 import type { MemoryContent } from "../../types/memoryIndex";
 import type { LibraryStores } from "./libraryStores";
 import { readExtractedSections } from "./textPartFiles";
@@ -10,20 +11,12 @@ import { readExtractedSections } from "./textPartFiles";
 const MAX_BATCH_TEXT_LENGTH = 2_000_000;
 const MAX_BATCH_SIZE = 250;
 
-/** Returns the ids of the stored corrections, keyed by memory id. */
-export async function groupCorrectionIds(stores: LibraryStores): Promise<Map<string, string[]>> {
-  const ids = await stores.corrections.listIds();
-  return new Map(Object.entries(groupBy(ids, (id) => id.slice(0, id.lastIndexOf("_")))));
-}
-
 export async function readMemoryContent(
   stores: LibraryStores,
   memoryId: string,
 ): Promise<MemoryContent | null> {
   const memory = stores.memories.getVisibleRecord(await stores.memories.readEntry(memoryId));
-  if (!memory) return null;
-  const memoryText = await readMemoryText(stores, memory, await groupCorrectionIds(stores));
-  return { memory, memoryText };
+  return memory && { memory, memoryText: await readMemoryText(stores, memory) };
 }
 
 /** `memoryIds` defaults to every memory. Deleted and unreadable memories are omitted. */
@@ -31,12 +24,11 @@ export async function* readMemoryBatches(
   stores: LibraryStores,
   memoryIds?: string[],
 ): AsyncGenerator<MemoryContent[]> {
-  const correctionIds = await groupCorrectionIds(stores);
-  for (const ids of chunk(memoryIds ?? (await stores.memories.listIds()), MAX_BATCH_SIZE)) {
+  for (const ids of chunk(memoryIds ?? [...(await stores.memories.getIds())], MAX_BATCH_SIZE)) {
     let batch: MemoryContent[] = [];
     let textLength = 0;
     for (const memory of await stores.memories.readRecords(ids)) {
-      const memoryText = await readMemoryText(stores, memory, correctionIds);
+      const memoryText = await readMemoryText(stores, memory);
       batch.push({ memory, memoryText });
       textLength += memoryText.text.length;
       if (textLength < MAX_BATCH_TEXT_LENGTH) continue;
@@ -48,16 +40,15 @@ export async function* readMemoryBatches(
   }
 }
 
-async function readMemoryText(
-  stores: LibraryStores,
-  memory: Memory,
-  correctionIds: Map<string, string[]>,
-): Promise<MemoryText> {
+async function readMemoryText(stores: LibraryStores, memory: Memory): Promise<MemoryText> {
   if (memory.body !== null) return buildNoteText(memory.body);
   const sections = await readExtractedSections(stores.context, memory.id);
   if (sections) {
-    const corrections = await stores.corrections.readRecords(correctionIds.get(memory.id) ?? []);
-    return buildMemoryText(sections, corrections);
+    const storedIds = await stores.corrections.getIds();
+    const correctionIds = sections
+      .map((_section, sectionIndex) => buildCorrectionId(memory.id, sectionIndex))
+      .filter((id) => storedIds.has(id));
+    return buildMemoryText(sections, await stores.corrections.readRecords(correctionIds));
   }
   // The start of the text is on the memory itself, and is shown until the parts arrive.
   const inlineText = memory.transcript ?? memory.extractedText;

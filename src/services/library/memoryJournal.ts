@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { generateId } from "../sync/generateId";
 import { throwStorageWriteError } from "../sync/storageErrors";
+import { openStoredSet } from "../sync/storedSet";
 import type { SyncContext } from "../sync/syncContext";
 
 const ID_SEPARATOR = ",";
@@ -20,24 +21,26 @@ export type MemoryJournal = {
 };
 
 export function createMemoryJournal(
-  { lifecycle, statusStore, openKeyDirectory }: SyncContext,
+  context: SyncContext,
   reconcile: (memories: ChangedMemory[]) => Promise<void>,
 ): MemoryJournal {
-  const directory = openKeyDirectory("journal");
-  const activeIds = new Set<string>();
+  const { lifecycle, statusStore } = context;
+  // An item is a unique id followed by the ids of the memories that one change affects.
+  const storedItems = openStoredSet(context, "journal");
+  const activeItems = new Set<string>();
   // Serial runs keep an older state of a memory from being indexed after a newer one.
   const mutex = new Mutex();
 
   /** The change itself is already saved, so a failure here goes to the sync status. */
-  function finishChange(journalId: string, memories: ChangedMemory[]): Promise<void> {
-    return statusStore.runMonitored(`journal/${journalId}`, async () => {
+  function finishChange(item: string, memories: ChangedMemory[]): Promise<void> {
+    return statusStore.runMonitored(`journal/${item}`, async () => {
       try {
         await lifecycle.runWrite(async () => {
           await mutex.runExclusive(() => reconcile(memories)).catch(throwStorageWriteError);
-          await directory.removeValues([journalId]);
+          await storedItems.removeItems([item]);
         });
       } finally {
-        activeIds.delete(journalId);
+        activeItems.delete(item);
       }
     });
   }
@@ -45,17 +48,18 @@ export function createMemoryJournal(
   return {
     async beginChange(memories) {
       if (memories.length === 0) return async () => {};
-      const journalId = generateId();
-      activeIds.add(journalId);
-      await directory.writeValues([[journalId, memories.map(({ id }) => id).join(ID_SEPARATOR)]]);
-      return () => finishChange(journalId, memories);
+      const item = [generateId(), ...memories.map(({ id }) => id)].join(ID_SEPARATOR);
+      activeItems.add(item);
+      await storedItems.addItems([item]);
+      return () => finishChange(item, memories);
     },
     recover: () =>
       statusStore.runMonitored("journal", async () => {
-        const journalIds = [...(await directory.getIds())].filter((id) => !activeIds.has(id));
-        for (const [journalId, value] of await directory.readValues(journalIds)) {
-          const memories = value.split(ID_SEPARATOR).map((id) => ({ id, isTextChanged: true }));
-          await finishChange(journalId, memories);
+        const items = [...(await storedItems.getItems())].filter((item) => !activeItems.has(item));
+        for (const item of items) {
+          const [, ...memoryIds] = item.split(ID_SEPARATOR);
+          const memories = memoryIds.map((id) => ({ id, isTextChanged: true }));
+          await finishChange(item, memories);
         }
       }),
   };

@@ -123,10 +123,10 @@ describe("editing a memory", () => {
 });
 
 describe("correcting extracted text", () => {
-  async function openDevicesWithScan() {
+  async function openDevicesWithScan(text = "T0tal") {
     const { phone, tablet } = await openDevicePair();
     const id = await phone.createMediaMemory();
-    await phone.remoteDatabase.completeProcessing(id, [{ text: "Invoice" }, { text: "T0tal" }]);
+    await phone.remoteDatabase.completeProcessing(id, [{ text: "Invoice" }, { text }]);
     for (const device of [phone, tablet]) await device.waitForSummary(id, { status: "ready" });
     return { phone, tablet, id };
   }
@@ -151,6 +151,29 @@ describe("correcting extracted text", () => {
     tablet.setOnline(true);
 
     await phone.waitForText(id, "Invoice\n\nLater");
+  });
+
+  it("keeps corrections that were made apart to different words of one section", async () => {
+    const { phone, tablet, id } = await openDevicesWithScan("T0tal £4O");
+    tablet.setOnline(false);
+    await tablet.library.memories.correctSection(id, 1, "T0tal £40");
+    await phone.library.memories.correctSection(id, 1, "Total £4O");
+    await phone.waitUntilPushed();
+
+    tablet.setOnline(true);
+    await tablet.waitUntilPushed();
+
+    expect(await tablet.getText(id)).toBe("Invoice\n\nTotal £40");
+  });
+
+  it("keeps a correction that arrived while the editor was open", async () => {
+    const { phone, tablet, id } = await openDevicesWithScan("T0tal £4O");
+    await phone.library.memories.correctSection(id, 1, "Total £4O");
+    await tablet.waitForText(id, "Invoice\n\nTotal £4O");
+
+    await tablet.library.memories.correctSection(id, 1, "T0tal £40", "T0tal £4O");
+
+    expect(await tablet.getText(id)).toBe("Invoice\n\nTotal £40");
   });
 
   it.each([

@@ -1,34 +1,21 @@
-import { z } from "zod";
-
 import { UserFacingError } from "../../../domain/errors";
-import { formatCount } from "../../../domain/format";
-import { MAX_CORRECTION_LENGTH } from "../../../domain/limits";
 import type { Memory } from "../../../domain/memory";
-import { buildCorrectionId } from "../../../domain/textSection";
 import type { MemoryEdit, MemoryService } from "../../types/library";
 import type { LiveEntry } from "../sync/entry";
-import { buildEditedRecord, createEntry, editEntry, setPushState } from "../sync/entryTransitions";
+import { buildEditedRecord, editEntry, setPushState } from "../sync/entryTransitions";
 import { generateId } from "../sync/generateId";
-import { buildNewRecordFields } from "../sync/syncedCollection";
 import type { LibraryStores } from "./libraryStores";
 import type { MediaMemoryCreator } from "./mediaMemoryCreator";
 import { readMemoryContent } from "./memoryContent";
-import { buildNewMemory, parseBody, parseText, parseTitle } from "./newMemory";
+import { buildNewMemory, parseBody, parseTitle } from "./newMemory";
 import { createConflictCopy, mergeNoteBody } from "./noteConflicts";
-import { readExtractedSections } from "./textPartFiles";
-
-const correctionTextSchema = z
-  .string()
-  .max(
-    MAX_CORRECTION_LENGTH,
-    `A correction can be up to ${formatCount(MAX_CORRECTION_LENGTH, "character")}.`,
-  );
+import { saveCorrection } from "./sectionCorrections";
 
 export function createMemoryService(
   stores: LibraryStores,
   { createMediaMemory }: MediaMemoryCreator,
 ): MemoryService {
-  const { memories, context } = stores;
+  const { context, corrections, memories } = stores;
   const { runWrite } = context.lifecycle;
 
   return {
@@ -39,8 +26,12 @@ export function createMemoryService(
       ),
     createMediaMemory,
     editMemory: (memoryId, edit) => runWrite(() => editMemory(stores, memoryId, edit)),
-    correctSection: (memoryId, sectionIndex, text) =>
-      runWrite(() => correctSection(stores, memoryId, sectionIndex, text)),
+    correctSection: (memoryId, sectionIndex, text, baseText?: string) =>
+      runWrite(async () => {
+        const entry = await memories.readEntry(memoryId);
+        if (entry?.type !== "live") throw createDeletedMemoryError(memoryId);
+        await saveCorrection(context, corrections, { memoryId, sectionIndex, text, baseText });
+      }),
     retryMemory: (memoryId) => memories.updateLiveEntry(memoryId, requestRetry),
     deleteMemory: memories.deleteRecord,
   };
@@ -65,32 +56,6 @@ async function editMemory(
   });
   if (conflictingNote)
     await createConflictCopy(memories, conflictingNote, editedBody, generateId());
-}
-
-async function correctSection(
-  { context, corrections, memories }: LibraryStores,
-  memoryId: string,
-  sectionIndex: number,
-  text: string,
-): Promise<void> {
-  parseText("correction", correctionTextSchema, text);
-  if ((await memories.readEntry(memoryId))?.type !== "live")
-    throw createDeletedMemoryError(memoryId);
-  const section = (await readExtractedSections(context, memoryId))?.[sectionIndex];
-  if (!section) {
-    throw new UserFacingError(
-      `memoryId=${memoryId} has no stored sectionIndex=${sectionIndex}`,
-      "This text hasn't finished syncing. Try again in a moment.",
-    );
-  }
-  const id = buildCorrectionId(memoryId, sectionIndex);
-  const recordFields = { ...buildNewRecordFields(id, context.userId), memoryId, sectionIndex };
-  await corrections.updateEntry(id, (entry) => {
-    if (entry) return entry.type === "live" ? editEntry(entry, { text }) : entry;
-    if (text === section.text) return null;
-    // The text is a timestamped edit, because another device may create the same correction.
-    return editEntry(createEntry({ ...recordFields, text: section.text }), { text });
-  });
 }
 
 /** Any write to a pending entry starts a push. An edit of `status` asks to restart processing. */

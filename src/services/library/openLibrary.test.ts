@@ -10,16 +10,14 @@ import {
   USER_ID,
   waitUntil,
 } from "../../../tests/support/libraryDevice";
-import { MAX_OVERLAP_COUNT } from "../sync/pullProgress";
 import { RECORD_PAGE_SIZE } from "../sync/recordPullTarget";
 import { buildIndexDatabaseName, clearUserStorage } from "../userStorage";
 
-const NOTE_COUNT = 2 * RECORD_PAGE_SIZE + 1;
 const LONG_TEXT_SECTIONS = [{ text: "a ".repeat(MAX_INLINE_TEXT_LENGTH) }, { text: "Excess" }];
 
-async function openDeviceWithServerNotes() {
+async function openDeviceWithServerNotes(noteCount = 10) {
   const services = createFakeLibraryServices();
-  for (const id of range(NOTE_COUNT).map(String)) {
+  for (const id of range(noteCount).map(String)) {
     const note = buildMemory({ id, userId: USER_ID, body: `Note ${id}` });
     services.remoteDatabase.setDocument("memories", id, note);
   }
@@ -29,9 +27,11 @@ async function openDeviceWithServerNotes() {
 }
 
 it("has every page of memories when the first pull completes", async () => {
-  const device = await openDeviceWithServerNotes();
+  const noteCount = 2 * RECORD_PAGE_SIZE + 1;
 
-  expect(await device.library.memoryIndex.countByStatus()).toMatchObject({ ready: NOTE_COUNT });
+  const device = await openDeviceWithServerNotes(noteCount);
+
+  expect(await device.library.memoryIndex.countByStatus()).toMatchObject({ ready: noteCount });
 });
 
 it("reports an incomplete first pull until the device has been online", async () => {
@@ -46,7 +46,7 @@ it("reports an incomplete first pull until the device has been online", async ()
   expect(device.getStatus().hasCompletedFirstPull).toBe(true);
 });
 
-it("pulls only the changed documents and the overlap at launch", async () => {
+it("pulls only the changed documents at launch", async () => {
   const device = await openDeviceWithServerNotes();
   await device.library.close();
   device.remoteDatabase.updateDocument("memories", "7", { title: "Changed" });
@@ -55,7 +55,7 @@ it("pulls only the changed documents and the overlap at launch", async () => {
   await device.restart();
   await device.waitForSummary("7", { title: "Changed" });
 
-  expect(device.remoteDatabase.getPulledDocumentCount() - initialCount).toBe(1 + MAX_OVERLAP_COUNT);
+  expect(device.remoteDatabase.getPulledDocumentCount() - initialCount).toBe(1);
 });
 
 it("opens and searches offline without reading a record", async () => {
@@ -65,7 +65,7 @@ it("opens and searches offline without reading a record", async () => {
 
   await device.restart();
 
-  expect(await device.searchIds("note 499")).toEqual(["499"]);
+  expect(await device.searchIds("note 7")).toEqual(["7"]);
   expect(multiGet).not.toHaveBeenCalled();
 });
 

@@ -3,9 +3,10 @@ import { Mutex } from "async-mutex";
 import type { Library } from "../../types/library";
 import type { LibraryServices } from "../../types/libraryServices";
 import { openMemoryIndex } from "../search/openMemoryIndex";
-import { openPullWorker } from "../sync/pullWorker";
+import { openPullWorker, type PullTarget } from "../sync/pullWorker";
 import { createPushWorker } from "../sync/pushWorker";
 import { createRecordPullTarget } from "../sync/recordPullTarget";
+import { refetchUnreadableDocuments } from "../sync/refetchUnreadableDocuments";
 import { createSyncContext } from "../sync/syncContext";
 import { createSyncedCollection } from "../sync/syncedCollection";
 import type { SyncWorker } from "../sync/syncWorker";
@@ -26,7 +27,8 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   );
   const stores = createLibraryStores(context, journal);
   const mediaMemoryCreator = createMediaMemoryCreator(stores);
-  const workers = await openSyncWorkers(stores, journal);
+  const pullTargets = createPullTargets(stores, journal);
+  const workers = await openSyncWorkers(stores, pullTargets);
   const memoryIndex = await openMemoryIndex({
     sqlDatabaseProvider: services.sqlDatabaseProvider,
     errorReporter: services.errorReporter,
@@ -37,6 +39,7 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   function resumeSync(): void {
     void journal.recover();
     void mediaMemoryCreator.removeAbandonedFiles();
+    for (const target of pullTargets) void refetchUnreadableDocuments(context, target);
     for (const worker of workers) worker.resume();
   }
 
@@ -60,18 +63,24 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   };
 }
 
-async function openSyncWorkers(
+function createPullTargets(
   { context, memories, corrections, tasks, questions }: LibraryStores,
   journal: MemoryJournal,
-): Promise<SyncWorker[]> {
-  const pullMutex = new Mutex();
-  const pullTargets = [
+): PullTarget[] {
+  return [
     createTextPartPullTarget(context, journal),
     createRecordPullTarget(context, corrections),
     createRecordPullTarget(context, memories),
     createRecordPullTarget(context, tasks),
     createRecordPullTarget(context, questions),
   ];
+}
+
+async function openSyncWorkers(
+  { context, memories, corrections, tasks, questions }: LibraryStores,
+  pullTargets: PullTarget[],
+): Promise<SyncWorker[]> {
+  const pullMutex = new Mutex();
   return [
     ...(await Promise.all(pullTargets.map((target) => openPullWorker(context, pullMutex, target)))),
     createPushWorker(context, memories),

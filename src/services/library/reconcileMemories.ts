@@ -3,9 +3,10 @@ import { partition } from "es-toolkit";
 import type { MemoryIndex } from "../../types/memoryIndex";
 import { editEntry } from "../sync/entryTransitions";
 import type { LibraryStores } from "./libraryStores";
-import { groupCorrectionIds, readMemoryBatches } from "./memoryContent";
+import { readMemoryBatches } from "./memoryContent";
 import type { ChangedMemory } from "./memoryJournal";
 import { buildMemoryDirectoryPath } from "./memoryPaths";
+import { clearTextPartErrors } from "./textPartFiles";
 
 /** Makes everything that depends on these memories agree with the offline copy. Idempotent. */
 export async function reconcileMemories(
@@ -37,17 +38,19 @@ async function removeDependentData(stores: LibraryStores, memoryIds: Set<string>
   await unlinkTasks(stores, memoryIds);
 
   // The server purges a deleted memory's corrections without tombstones, so no pull removes them.
-  const correctionIdsByMemory = await groupCorrectionIds(stores);
-  const correctionIds = [...memoryIds].flatMap((id) => correctionIdsByMemory.get(id) ?? []);
+  const correctionIds = [...(await corrections.getIds())].filter((id) =>
+    memoryIds.has(id.slice(0, id.lastIndexOf("_"))),
+  );
   await corrections.updateEntries(new Map(correctionIds.map((id) => [id, () => null])));
 
   for (const memoryId of memoryIds) {
     await context.fileStore.deletePath(buildMemoryDirectoryPath(context.userId, memoryId));
+    clearTextPartErrors(context, memoryId);
   }
 }
 
 async function unlinkTasks({ tasks }: LibraryStores, memoryIds: Set<string>): Promise<void> {
-  for (const { id, memoryId } of await tasks.readRecords(await tasks.listIds())) {
+  for (const { id, memoryId } of await tasks.readRecords([...(await tasks.getIds())])) {
     if (memoryId === null || !memoryIds.has(memoryId)) continue;
     await tasks.updateLiveEntry(id, (entry) => editEntry(entry, { memoryId: null }));
   }

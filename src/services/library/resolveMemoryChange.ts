@@ -1,12 +1,9 @@
-import { z } from "zod";
-
 import type { Memory } from "../../../domain/memory";
 import type { DocumentFields } from "../../types/remoteDatabase";
 import type { ChangeResolution } from "../sync/collectionDefinition";
+import { textEditSchema } from "../sync/entry";
 import type { EntryStore } from "../sync/entryStore";
 import { createConflictCopy, mergeNoteBody } from "./noteConflicts";
-
-const bodyEditSchema = z.object({ value: z.string(), baseValue: z.string() });
 
 /** Merges the body, and restarts processing after Retry or a change to the title or body. */
 export async function resolveMemoryChange(
@@ -15,7 +12,7 @@ export async function resolveMemoryChange(
 ): Promise<DocumentFields> {
   const { status, ...fields } = latestValues;
   if (change.edits.body) {
-    const { value, baseValue } = bodyEditSchema.parse(change.edits.body);
+    const { value, baseValue } = textEditSchema.parse(change.edits.body);
     const mergedBody = mergeNoteBody(baseValue, serverRecord.body ?? "", value);
     // The copy is durable before the commit that discards the edit.
     if (mergedBody === null) await createConflictCopy(store, serverRecord, value, change.id);

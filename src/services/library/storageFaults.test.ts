@@ -126,6 +126,19 @@ describe("an unreadable record", () => {
     expect(tablet.getStatus().errorMessage).toBeNull();
   });
 
+  it("is fetched again on Retry if it has no unsent changes", async () => {
+    const { phone, tablet } = await openDevicePair();
+    const id = await phone.createTask();
+    await tablet.waitForTask(id);
+    await damageTask(tablet, id);
+    await tablet.library.tasks.listRecords();
+
+    tablet.library.sync.retrySync();
+
+    await tablet.waitForTask(id);
+    expect(tablet.getStatus().errorMessage).toBeNull();
+  });
+
   it("can be deleted, which clears the error", async () => {
     const device = await openOfflineDevice();
     const id = await device.createTask();
@@ -136,6 +149,39 @@ describe("an unreadable record", () => {
     await device.library.tasks.deleteRecord(id);
 
     await waitForErrorMessage(device, null);
+  });
+});
+
+describe("an unreadable text part", () => {
+  async function openDeviceWithDamagedPart() {
+    const device = await openDevice();
+    const id = await device.createMediaMemory();
+    await device.remoteDatabase.completeProcessing(id, [{ text: "Invoice", pageIndex: 0 }]);
+    await device.waitForSummary(id, { status: "ready" });
+    const directoryPath = buildUserPath(USER_ID, "memories", id, "text");
+    const [fileName] = await device.fileStore.listDirectory(directoryPath);
+    await device.fileStore.writeText(`${directoryPath}/${fileName}`, DAMAGED_VALUE);
+    await device.getText(id);
+    expect(device.getStatus().errorMessage).toEqual(UNREADABLE_MESSAGE);
+    return { device, id };
+  }
+
+  it("is fetched again on Retry", async () => {
+    const { device, id } = await openDeviceWithDamagedPart();
+
+    device.library.sync.retrySync();
+
+    await waitForErrorMessage(device, null);
+    const { memoryText } = await device.library.memories.getMemoryContent(id);
+    expect(memoryText.sections).toMatchObject([{ pageIndex: 0 }]);
+  });
+
+  it("is no longer shown as an error once its memory is deleted", async () => {
+    const { device, id } = await openDeviceWithDamagedPart();
+
+    await device.library.memories.deleteMemory(id);
+
+    expect(device.getStatus().errorMessage).toBeNull();
   });
 });
 

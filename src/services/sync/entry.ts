@@ -13,6 +13,8 @@ export const mergeStateSchema = z.object({
 /** `baseValue` is the value that the user edited, for a three-way merge. */
 const valueEditSchema = z.object({ value: z.unknown(), baseValue: z.unknown() });
 
+export const textEditSchema = z.object({ value: z.string(), baseValue: z.string() });
+
 const unsentEditSchema = valueEditSchema.extend({
   /** Device time. */
   editedAt: timestampSchema,

@@ -14,7 +14,7 @@ export type EntryTransition<T> = {
 
 /** Stores one collection's entries as JSON, one AsyncStorage key each. */
 type EntryStorage<T> = {
-  listIds(): Promise<string[]>;
+  getIds(): Promise<ReadonlySet<string>>;
   /** Rejects if the entry is unreadable. */
   readEntry(id: string): Promise<Entry<T> | null>;
   /** Omits missing entries, and unreadable ones, which the sync status shows. */
@@ -25,36 +25,30 @@ type EntryStorage<T> = {
 };
 
 export function createEntryStorage<T extends SyncedRecord>(
-  { openKeyDirectory, statusStore }: SyncContext,
+  { openKeyDirectory, unreadableDocuments }: SyncContext,
   { name, recordSchema }: CollectionDefinition<T>,
 ): EntryStorage<T> {
   const directory = openKeyDirectory("records", name);
   const entrySchema = buildEntrySchema(recordSchema);
-  const unreadableIds = new Set<string>();
-  const buildErrorSource = (id: string): string => `records/${name}/${id}`;
+  const unreadableIds = unreadableDocuments.getIds(name);
 
   async function readEntries(ids: string[]): Promise<Map<string, Entry<T>>> {
     const entries = new Map<string, Entry<T>>();
     for (const [id, json] of await directory.readValues(ids)) {
       const [, entry] = attempt(() => entrySchema.parse(JSON.parse(json)));
-      if (entry) {
-        entries.set(id, entry);
-      } else {
-        unreadableIds.add(id);
-        const source = buildErrorSource(id);
-        statusStore.setError(source, createUnreadableValueError(source));
-      }
+      if (entry) entries.set(id, entry);
+      else unreadableDocuments.addId(name, id);
     }
     return entries;
   }
 
   return {
     readEntries,
-    listIds: async () => [...(await directory.getIds())],
+    getIds: directory.getIds,
     isUnreadable: (id) => unreadableIds.has(id),
     async readEntry(id) {
       const entry = (await readEntries([id])).get(id) ?? null;
-      if (!entry && unreadableIds.has(id)) throw createUnreadableValueError(buildErrorSource(id));
+      if (!entry && unreadableIds.has(id)) throw createUnreadableValueError(name, id);
       return entry;
     },
     async writeTransitions(transitions) {
@@ -64,9 +58,7 @@ export function createEntryStorage<T extends SyncedRecord>(
           .map(({ id, entry }) => [id, JSON.stringify(entry)]),
       );
       await directory.removeValues(transitions.filter(({ entry }) => !entry).map(({ id }) => id));
-      for (const { id } of transitions) {
-        if (unreadableIds.delete(id)) statusStore.clearError(buildErrorSource(id));
-      }
+      for (const { id } of transitions) unreadableDocuments.removeId(name, id);
     },
   };
 }

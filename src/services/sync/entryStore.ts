@@ -23,7 +23,7 @@ export type EntryStore<T> = {
   definition: CollectionDefinition<T>;
   outbox: Outbox;
   /** Waits for the write in progress. Includes the ids of deleted records. */
-  listIds(): Promise<string[]>;
+  getIds(): Promise<ReadonlySet<string>>;
   /** Rejects if the entry is unreadable. */
   readEntry(id: string): Promise<Entry<T> | null>;
   /** Omits missing and deleted records, and unreadable ones, which the sync status shows. */
@@ -115,7 +115,7 @@ export function createEntryStore<T extends SyncedRecord>(
     updateEntry,
     readEntry: storage.readEntry,
     subscribe: emitter.subscribe,
-    listIds: () => mutex.runExclusive(storage.listIds),
+    getIds: () => mutex.runExclusive(storage.getIds),
     async readRecords(ids) {
       const entries = await storage.readEntries(ids);
       return [...entries.values()].map(getVisibleRecord).filter(isNotNil);

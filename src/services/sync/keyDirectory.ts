@@ -2,13 +2,12 @@ import { chunk, isNotNil } from "es-toolkit";
 
 import type { KeyValueStore } from "../../types/storage";
 import { buildUserPath } from "../userStorage";
+import { memoizeUntilRejected } from "./memoizeUntilRejected";
 import { throwStorageWriteError } from "./storageErrors";
+import { writeValues } from "./writeValues";
 
 // AsyncStorage's multiGet takes time quadratic in the number of keys.
 const READ_BATCH_SIZE = 250;
-
-/** The value of a key whose existence is all that matters. */
-export const MARKER_VALUE = "1";
 
 /** The AsyncStorage keys under one prefix, addressed by their last segment. */
 export type KeyDirectory = {
@@ -47,12 +46,12 @@ export function createKeyDirectoryOpener(
         return values;
       },
       async writeValues(entries) {
-        // AsyncStorage rejects an empty batch.
         if (entries.length === 0) return;
         const storedIds = await getIds();
-        await keyValueStore
-          .multiSet(entries.map(([id, value]) => [prefix + id, value]))
-          .catch(throwStorageWriteError);
+        await writeValues(
+          keyValueStore,
+          entries.map(([id, value]) => [prefix + id, value]),
+        );
         for (const [id] of entries) storedIds.add(id);
       },
       async removeValues(ids) {
@@ -63,13 +62,4 @@ export function createKeyDirectoryOpener(
       },
     };
   };
-}
-
-function memoizeUntilRejected<Value>(load: () => Promise<Value>): () => Promise<Value> {
-  let promise: Promise<Value> | null = null;
-  return () =>
-    (promise ??= load().catch((error: unknown) => {
-      promise = null;
-      throw error;
-    }));
 }

@@ -1,13 +1,11 @@
-import { diffArrays, type ArrayChange } from "diff";
+import { range, sortBy } from "es-toolkit";
 
-// The diff is quadratic in the number of changed lines. Past this count the text counts as rewritten.
-const MAX_DIFF_EDIT_COUNT = 1_000;
+import { listTokenEdits } from "./listTokenEdits";
 
-type LineEdits = {
-  removedIndexes: Set<number>;
-  /** New lines, keyed by the index of the base line that follows them. */
-  insertions: Map<number, string[]>;
-};
+/** `baseIndex` is the index of the base line that follows the new line. */
+type NewLine = { text: string; baseIndex: number };
+
+type LineEdits = { removedIndexes: Set<number>; newLinesByBaseIndex: Map<number, NewLine[]> };
 
 /**
  * Three-way merge by line. Every line that either side wrote is kept, so a line that both changed
@@ -20,37 +18,47 @@ export function mergeText(base: string, current: string, edited: string): string
   const currentEdits = listLineEdits(baseLines, current.split("\n"));
   const newEdits = listLineEdits(baseLines, edited.split("\n"));
 
-  const listInsertedLines = (index: number): string[] =>
-    diffLineArrays(
-      currentEdits.insertions.get(index) ?? [],
-      newEdits.insertions.get(index) ?? [],
-    ).flatMap((change) => change.value);
-  const mergedLines = baseLines.flatMap((line, index) => {
-    const isRemoved = currentEdits.removedIndexes.has(index) || newEdits.removedIndexes.has(index);
-    return isRemoved ? listInsertedLines(index) : [...listInsertedLines(index), line];
-  });
-  return [...mergedLines, ...listInsertedLines(baseLines.length)].join("\n");
+  const mergedLines: string[] = [];
+  const currentLines: NewLine[] = [];
+  const editedLines: NewLine[] = [];
+  for (const index of range(baseLines.length + 1)) {
+    currentLines.push(...(currentEdits.newLinesByBaseIndex.get(index) ?? []));
+    editedLines.push(...(newEdits.newLinesByBaseIndex.get(index) ?? []));
+    if (currentEdits.removedIndexes.has(index) || newEdits.removedIndexes.has(index)) continue;
+    const newLines = mergeNewLines(currentLines.splice(0), editedLines.splice(0));
+    mergedLines.push(...listTexts(newLines), ...baseLines.slice(index, index + 1));
+  }
+  return mergedLines.join("\n");
 }
 
 function listLineEdits(baseLines: string[], lines: string[]): LineEdits {
-  const edits: LineEdits = { removedIndexes: new Set(), insertions: new Map() };
-  let baseIndex = 0;
-  for (const { added, removed, value } of diffLineArrays(baseLines, lines)) {
-    if (added) {
-      edits.insertions.set(baseIndex, value);
-      continue;
-    }
-    if (removed) value.forEach((_line, offset) => edits.removedIndexes.add(baseIndex + offset));
-    baseIndex += value.length;
-  }
-  return edits;
+  const edits = listTokenEdits(baseLines, lines);
+  return {
+    removedIndexes: new Set(edits.flatMap(({ oldRange }) => range(oldRange.start, oldRange.end))),
+    newLinesByBaseIndex: new Map(
+      edits.map(({ oldRange: { end: baseIndex }, newRange }) => [
+        baseIndex,
+        lines.slice(newRange.start, newRange.end).map((text) => ({ text, baseIndex })),
+      ]),
+    ),
+  };
 }
 
-function diffLineArrays(oldLines: string[], newLines: string[]): ArrayChange<string>[] {
-  return (
-    diffArrays(oldLines, newLines, { maxEditLength: MAX_DIFF_EDIT_COUNT }) ?? [
-      { added: false, removed: true, value: oldLines, count: oldLines.length },
-      { added: true, removed: false, value: newLines, count: newLines.length },
-    ]
-  );
+/** Merges what the sides wrote between two unchanged lines. A line that both wrote appears once. */
+function mergeNewLines(currentLines: NewLine[], editedLines: NewLine[]): NewLine[] {
+  const lines = [...currentLines];
+  const differences = listTokenEdits(listTexts(currentLines), listTexts(editedLines));
+  for (const { oldRange, newRange } of differences.reverse()) {
+    const differingLines = [
+      ...currentLines.slice(oldRange.start, oldRange.end),
+      ...editedLines.slice(newRange.start, newRange.end),
+    ];
+    const replacedCount = oldRange.end - oldRange.start;
+    lines.splice(oldRange.start, replacedCount, ...sortBy(differingLines, ["baseIndex"]));
+  }
+  return lines;
+}
+
+function listTexts(lines: NewLine[]): string[] {
+  return lines.map(({ text }) => text);
 }

@@ -1,11 +1,11 @@
 import type { Unsubscribe } from "../../types/backend";
 import { createEmitter } from "../createEmitter";
-import { MARKER_VALUE } from "./keyDirectory";
+import { openStoredSet } from "./storedSet";
 import type { SyncContext } from "./syncContext";
 
 type OutboxEvent = { ids: string[]; pendingIds: ReadonlySet<string> };
 
-/** One durable marker for each record with changes to send. The changes are in the record's entry. */
+/** The ids of the records with changes to send. The changes are in each record's entry. */
 export type Outbox = {
   getIds(): Promise<ReadonlySet<string>>;
   addIds(ids: string[]): Promise<void>;
@@ -16,25 +16,18 @@ export type Outbox = {
 };
 
 export function createOutbox(context: SyncContext, collectionName: string): Outbox {
-  const directory = context.openKeyDirectory("outbox", collectionName);
+  const storedIds = openStoredSet(context, "outbox", collectionName);
   const emitter = createEmitter<OutboxEvent>();
 
   return {
-    getIds: directory.getIds,
+    getIds: storedIds.getItems,
+    addIds: storedIds.addItems,
+    removeIds: storedIds.removeItems,
     async announceIds(ids) {
-      const pendingIds = await directory.getIds();
+      const pendingIds = await storedIds.getItems();
       context.statusStore.setPendingCount(collectionName, pendingIds.size);
       emitter.emit({ ids: ids ?? [...pendingIds], pendingIds });
     },
     subscribe: emitter.subscribe,
-    async addIds(ids) {
-      const pendingIds = await directory.getIds();
-      const newIds = ids.filter((id) => !pendingIds.has(id));
-      await directory.writeValues(newIds.map((id) => [id, MARKER_VALUE]));
-    },
-    async removeIds(ids) {
-      const pendingIds = await directory.getIds();
-      await directory.removeValues(ids.filter((id) => pendingIds.has(id)));
-    },
   };
 }

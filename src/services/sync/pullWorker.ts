@@ -3,18 +3,18 @@ import { isEqual } from "es-toolkit";
 
 import { NetworkError } from "../../../domain/errors";
 import type { Unsubscribe } from "../../types/backend";
-import type { PageUpdate, PullCursor, RemoteDocument } from "../../types/remoteDatabase";
+import type { PageUpdate, RemoteDocument } from "../../types/remoteDatabase";
 import { buildUserPath } from "../userStorage";
 import {
-  advancePullProgress,
-  MAX_OVERLAP_COUNT,
+  computeSafeCursor,
+  MAX_COMMIT_DELAY_MS,
   parsePullProgress,
   type PullProgress,
 } from "./pullProgress";
 import { createRetryTimer } from "./retryTimer";
-import { throwStorageWriteError } from "./storageErrors";
 import { isConnected, type SyncContext } from "./syncContext";
 import type { SyncWorker } from "./syncWorker";
+import { writeValues } from "./writeValues";
 
 export type PullTarget = {
   collectionName: string;
@@ -24,8 +24,8 @@ export type PullTarget = {
 };
 
 type Subscription = {
-  initialProgress: PullProgress;
-  recentPositions: PullCursor[];
+  /** Device time. */
+  startedAt: number;
   unsubscribe: Unsubscribe;
 };
 
@@ -59,8 +59,7 @@ export async function openPullWorker(
 
   function subscribeToNextPage(): Subscription {
     const subscription: Subscription = {
-      initialProgress: progress,
-      recentPositions: [],
+      startedAt: Date.now(),
       unsubscribe: remoteDatabase.subscribeToPage(
         { collectionName, userId, after: progress.cursor, limit: pageSize },
         { onUpdate: (update) => enqueueUpdate(subscription, update), onError: handleError },
@@ -73,31 +72,32 @@ export async function openPullWorker(
     void pullMutex.runExclusive(async () => {
       // After a failure, storing a later update would move the cursor past what was not stored.
       if (subscription !== activeSubscription) return;
-      await lifecycle.runWrite(() => storeUpdate(subscription, update)).catch(handleError);
+      await storeUpdate(subscription, update).catch(handleError);
     });
   }
 
   async function storeUpdate(subscription: Subscription, update: PageUpdate): Promise<void> {
-    if (update.documents.length > 0) await storeDocuments(update.documents);
-    subscription.recentPositions = [...subscription.recentPositions, ...update.documents]
-      .slice(-1 - MAX_OVERLAP_COUNT)
-      .map(({ version, id }) => ({ version, id }));
-    await saveProgress({
-      ...advancePullProgress(subscription.initialProgress, subscription.recentPositions),
-      hasReachedEnd: progress.hasReachedEnd || !update.isFull,
-    });
+    const lastDocument = update.documents.at(-1);
+    let { cursor } = progress;
+    if (lastDocument) {
+      await lifecycle.runWrite(() => storeDocuments(update.documents));
+      const clockOffsetMs = await remoteDatabase.getClockOffsetMs();
+      cursor = computeSafeCursor(lastDocument, subscription.startedAt + clockOffsetMs);
+    }
+    await saveProgress({ cursor, hasReachedEnd: progress.hasReachedEnd || !update.isFull });
     statusStore.clearError(errorSource);
     retryTimer.resetDelay();
-    if (update.isFull) {
-      stop();
-      resume();
-    }
+    if (!update.isFull) return;
+    stop();
+    // Reading recent documents again at once would not move the cursor past them.
+    if (cursor.id === lastDocument?.id) resume();
+    else retryTimer.schedule(MAX_COMMIT_DELAY_MS);
   }
 
   async function saveProgress(nextProgress: PullProgress): Promise<void> {
     if (isEqual(nextProgress, progress)) return;
     const json = JSON.stringify(nextProgress);
-    await keyValueStore.setItem(progressKey, json).catch(throwStorageWriteError);
+    await lifecycle.runWrite(() => writeValues(keyValueStore, [[progressKey, json]]));
     progress = nextProgress;
     statusStore.setPullCompletion(collectionName, progress.hasReachedEnd);
   }

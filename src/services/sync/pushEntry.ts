@@ -58,7 +58,7 @@ async function commitEntry<T extends SyncedRecord>(
 ): Promise<void> {
   const { remoteDatabase, userId } = context;
   const initialEntry = await store.readEntry(id);
-  // Rewriting an entry that has nothing to send removes its outbox marker.
+  // Rewriting an entry that has nothing to send removes it from the outbox.
   if (!isEntryPending(initialEntry)) return store.updateEntry(id, (entry) => entry);
 
   assertConnected(context);

@@ -10,9 +10,9 @@ export function throwStorageWriteError(cause: unknown): never {
 }
 
 /** Has no `cause`, because a JSON syntax error quotes the user's content. */
-export function createUnreadableValueError(key: string): UserFacingError {
+export function createUnreadableValueError(collectionName: string, id: string): UserFacingError {
   return new UserFacingError(
-    `stored value is unreadable: key=${key}`,
+    `stored value is unreadable: collectionName=${collectionName} id=${id}`,
     "Something saved on this device can't be read. It has been left as it is.",
   );
 }

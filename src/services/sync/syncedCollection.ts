@@ -18,17 +18,13 @@ export function createSyncedCollection<T extends SyncedRecord>(
 
   return {
     getRecord: async (id) => store.getVisibleRecord(await store.readEntry(id)),
-    listRecords: async () => store.readRecords(await store.listIds()),
+    listRecords: async () => store.readRecords([...(await store.getIds())]),
     createRecord: async (id, fields) => store.insertRecord(buildRecord(id, fields)),
     updateRecord: (id, fields) => store.updateLiveEntry(id, (entry) => editEntry(entry, fields)),
     deleteRecord: store.deleteRecord,
+    // Version 0 lets any pulled version replace the record.
     storeServerRecord: (record) =>
-      store.updateEntry(record.id, (entry) => {
-        // Version 0 lets any pulled version replace the record.
-        if (!entry) return { ...createEntry(record), version: 0 };
-        const isNewer = entry.type === "live" && record.updatedAt > entry.baseRecord.updatedAt;
-        return isNewer ? { ...entry, baseRecord: record } : entry;
-      }),
+      store.updateEntry(record.id, (entry) => entry ?? { ...createEntry(record), version: 0 }),
     subscribe: store.subscribe,
   };
 }

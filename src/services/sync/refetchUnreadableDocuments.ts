@@ -1,0 +1,20 @@
+import type { PullTarget } from "./pullWorker";
+import { isConnected, type SyncContext } from "./syncContext";
+
+/** Stores the server's version of each damaged document. Never rejects. */
+export function refetchUnreadableDocuments(
+  context: SyncContext,
+  { collectionName, storeDocuments }: PullTarget,
+): Promise<void> {
+  const { lifecycle, remoteDatabase, statusStore, unreadableDocuments, userId } = context;
+  return statusStore.runMonitored(`refetch/${collectionName}`, async () => {
+    for (const id of [...unreadableDocuments.getIds(collectionName)]) {
+      if (!isConnected(context)) return;
+      const document = await remoteDatabase.runTransaction(
+        { collectionName, userId, id },
+        async (result) => ({ write: null, result }),
+      );
+      if (document) await lifecycle.runWrite(() => storeDocuments([document]));
+    }
+  });
+}
