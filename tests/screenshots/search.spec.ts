@@ -43,6 +43,7 @@ test("Search", async ({ page }) => {
   await getHighlights(page).first().click();
   await expect(getButton(page, "More actions")).toBeVisible();
   await saveScreenshot(page, "search-tablet");
+  await getButton(page, "Close").click();
 
   await page.setViewportSize(VIEWPORTS.phone);
   await getButton(page, "Clear search").click();
