@@ -9,7 +9,7 @@ type Row = RecognizedLine[];
 export type Paragraph = Row[];
 
 /** A row starts a paragraph when it is this many times the usual pitch below the previous row. */
-const MIN_PARAGRAPH_PITCH_RATIO = 1.4;
+const MIN_PARAGRAPH_PITCH_RATIO = 1.25;
 const MAX_PITCH_IN_LINE_HEIGHTS = 2;
 
 /** Puts lines in reading order. Text that runs in another direction follows the main text. */

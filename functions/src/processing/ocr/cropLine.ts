@@ -19,7 +19,9 @@ export function cropLine(page: GrayImage, region: LineRegion): GrayImage {
       pixels[row * width + column] = sampleBilinear(page, x + offset * down.x, y + offset * down.y);
     }
   }
-  return normalizeContrast({ pixels, width, height: CROP_HEIGHT });
+  const crop = { pixels, width, height: CROP_HEIGHT };
+  normalizeContrast(crop);
+  return crop;
 }
 
 /** `fraction` is in [0, 1), and the vertices are evenly spaced. */

@@ -20,7 +20,7 @@ export function decodeWords(
   }));
 }
 
-/** Punctuation is left out: it shares its probability with its full-width form. */
+/** The least certain letter or digit decides. A doubtful comma does not make a word doubtful. */
 function computeWordConfidence(characters: Character[]): number {
   const alphanumerics = characters.filter(({ text }) => /[\p{L}\d]/u.test(text));
   const ratedCharacters = alphanumerics.length > 0 ? alphanumerics : characters;

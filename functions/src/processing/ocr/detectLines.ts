@@ -4,13 +4,15 @@ import { fitLineRegions } from "./fitLineRegions";
 import { rotatePoint, type LineRegion, type Point } from "./geometry";
 import { resizeImage, rotateImage, type GrayImage } from "./grayImage";
 import { loadPaddleModels } from "./paddleModels";
+import { resolveOverlaps } from "./resolveOverlaps";
 
 /** The detector's time and memory grow with its input. */
 const MAX_INPUT_PIXEL_COUNT = 1_800_000;
+const MAX_INPUT_SIDE = 6_000;
 const DETECTOR_STRIDE = 32;
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_COMPONENT_PROBABILITY = 0.55;
-const MIN_COMPONENT_PIXEL_COUNT = 10;
+const MIN_COMPONENT_PIXEL_COUNT = 20;
 
 /**
  * Runs the detector on `page`, resized by `scale` and turned so that text at `textAngle` is level.
@@ -37,7 +39,11 @@ export async function detectLines(
 }
 
 async function detectLevelLines(page: GrayImage, requestedScale: number): Promise<LineRegion[]> {
-  const scale = Math.min(requestedScale, Math.sqrt(MAX_INPUT_PIXEL_COUNT / page.pixels.length));
+  const scale = Math.min(
+    requestedScale,
+    Math.sqrt(MAX_INPUT_PIXEL_COUNT / page.pixels.length),
+    MAX_INPUT_SIDE / Math.max(page.width, page.height),
+  );
   const width = roundToStride(page.width * scale);
   const height = roundToStride(page.height * scale);
   const { runDetector } = await loadPaddleModels();
@@ -54,7 +60,7 @@ async function detectLevelLines(page: GrayImage, requestedScale: number): Promis
     .map((points) =>
       points.map(({ x, y }) => ({ x: (x + 0.5) * pixelWidth, y: (y + 0.5) * pixelHeight })),
     );
-  return fitLineRegions(components, Math.sqrt(pixelWidth * pixelHeight));
+  return resolveOverlaps(fitLineRegions(components, Math.sqrt(pixelWidth * pixelHeight)));
 }
 
 function roundToStride(length: number): number {

@@ -1,15 +1,17 @@
-import { medianBy } from "es-toolkit";
+import { percentile } from "es-toolkit";
 
 import { detectLines } from "./detectLines";
-import { computeTextAngle, type LineRegion } from "./geometry";
+import { computeTextAngle, getLineLength, type LineRegion } from "./geometry";
 import type { GrayImage } from "./grayImage";
 import { orientLines } from "./orientLines";
 
-const FIRST_PASS_PIXEL_COUNT = 600_000;
+const FIRST_PASS_PIXEL_COUNT = 900_000;
 const MAX_SCALE = 1.5;
 /** In the detector's pixels. Below the minimum, it breaks lines up and fuses neighbours. */
 const MIN_LINE_HEIGHT = 12;
-const TARGET_LINE_HEIGHT = 18;
+const TARGET_LINE_HEIGHT = 22;
+const SMALL_PRINT_PERCENTILE = 15;
+const MIN_MEASURED_LINE_ASPECT = 2.5;
 const MAX_TILT = Math.PI / 9;
 
 /**
@@ -28,8 +30,12 @@ export async function findLines(page: GrayImage): Promise<LineRegion[]> {
 }
 
 function chooseScale(regions: LineRegion[], firstScale: number): number {
-  if (regions.length === 0) return MAX_SCALE;
-  const lineHeight = medianBy(regions, ({ height }) => height);
-  if (lineHeight * firstScale >= MIN_LINE_HEIGHT) return firstScale;
-  return Math.min(TARGET_LINE_HEIGHT / lineHeight, MAX_SCALE);
+  const heights = regions
+    .filter((region) => getLineLength(region) >= MIN_MEASURED_LINE_ASPECT * region.height)
+    .map(({ height }) => height);
+  // Text can be too small to be detected at all.
+  if (heights.length === 0) return regions.length === 0 ? MAX_SCALE : firstScale;
+  const smallPrintHeight = percentile(heights, SMALL_PRINT_PERCENTILE);
+  if (smallPrintHeight * firstScale >= MIN_LINE_HEIGHT) return firstScale;
+  return Math.min(TARGET_LINE_HEIGHT / smallPrintHeight, MAX_SCALE);
 }

@@ -1,15 +1,8 @@
-import { clamp, maxBy, meanBy, minBy, range, sumBy } from "es-toolkit";
+import { clamp, groupBy, maxBy, meanBy, minBy, range, sumBy } from "es-toolkit";
 
-import {
-  getEndpoints,
-  getLineAngle,
-  getLineLength,
-  rotatePoint,
-  type LineRegion,
-  type Point,
-} from "./geometry";
+import { rotatePoint, type LineRegion, type Point } from "./geometry";
 
-type PrincipalAxis = { angle: number; elongation: number };
+type PrincipalAxis = { center: Point; angle: number; elongation: number };
 
 /** The detector marks a shrunken core of each line; this is DBNet's factor for growing it back. */
 const UNCLIP_RATIO = 2.2;
@@ -17,6 +10,7 @@ const UNCLIP_RATIO = 2.2;
 const END_MARGIN_RATIO = 1.4;
 /** Below this ratio of length to thickness, a component's shape does not give its direction. */
 const MIN_RELIABLE_ELONGATION = 4;
+const MAX_PARALLEL_ANGLE = Math.PI / 12;
 const SEGMENT_LENGTH_IN_THICKNESSES = 10;
 
 /**
@@ -26,22 +20,25 @@ const SEGMENT_LENGTH_IN_THICKNESSES = 10;
 export function fitLineRegions(components: Point[][], pixelSize: number): LineRegion[] {
   const axes = components.map(computePrincipalAxis);
   const pageAngle = computeDominantAngle(axes);
-  const regions = components.map((points, index) => {
-    const { angle, elongation } = axes[index]!;
-    if (elongation < MIN_RELIABLE_ELONGATION) return fitLineRegion(points, pageAngle, pixelSize);
+  return components.map((points, index) => {
+    const angle = chooseAngle(axes[index]!, axes, pageAngle);
     const alignedAngle = Math.cos(angle - pageAngle) < 0 ? angle + Math.PI : angle;
     return fitLineRegion(points, alignedAngle, pixelSize);
   });
-  return regions.filter((region) => !regions.some((other) => isFragmentOf(region, other)));
 }
 
-/** A piece that broke off a line's core would be read twice. */
-function isFragmentOf(fragment: LineRegion, line: LineRegion): boolean {
-  if (getLineLength(fragment) >= getLineLength(line)) return false;
-  const center = computeCentroid(fragment.centerline);
-  const [start] = getEndpoints(line);
-  const offset = rotatePoint({ x: center.x - start.x, y: center.y - start.y }, -getLineAngle(line));
-  return offset.x > 0 && offset.x < getLineLength(line) && Math.abs(offset.y) < line.height / 3;
+/** A short component takes the angle of the nearest long line that runs along the page. */
+function chooseAngle(axis: PrincipalAxis, axes: PrincipalAxis[], pageAngle: number): number {
+  if (axis.elongation >= MIN_RELIABLE_ELONGATION) return axis.angle;
+  const reliableAxes = axes.filter(
+    ({ angle, elongation }) =>
+      elongation >= MIN_RELIABLE_ELONGATION &&
+      Math.abs(Math.cos(angle - pageAngle)) > Math.cos(MAX_PARALLEL_ANGLE),
+  );
+  const { x, y } = axis.center;
+  return (
+    minBy(reliableAxes, ({ center }) => Math.hypot(center.x - x, center.y - y))?.angle ?? pageAngle
+  );
 }
 
 function computePrincipalAxis(points: Point[]): PrincipalAxis {
@@ -52,6 +49,7 @@ function computePrincipalAxis(points: Point[]): PrincipalAxis {
   const total = varianceX + varianceY;
   const difference = Math.hypot(varianceX - varianceY, 2 * covariance);
   return {
+    center,
     angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
     elongation: Math.sqrt((total + difference) / Math.max(total - difference, 1)),
   };
@@ -68,24 +66,20 @@ function computeDominantAngle(axes: PrincipalAxis[]): number {
 function fitLineRegion(points: Point[], angle: number, pixelSize: number): LineRegion {
   const levelPoints = points.map((point) => rotatePoint(point, -angle));
   const left = minBy(levelPoints, ({ x }) => x)!.x - pixelSize / 2;
-  const right = maxBy(levelPoints, ({ x }) => x)!.x + pixelSize / 2;
+  const length = maxBy(levelPoints, ({ x }) => x)!.x + pixelSize / 2 - left;
   const area = points.length * pixelSize ** 2;
-  const length = right - left;
   const thickness = area / length;
   const margin = (UNCLIP_RATIO * area) / (2 * (length + thickness));
+  const endMargin = END_MARGIN_RATIO * margin;
 
+  // The centerline passes through the centroid of each segment, so it follows a curled page.
   const segmentCount = Math.ceil(length / (thickness * SEGMENT_LENGTH_IN_THICKNESSES));
-  const segments: Point[][] = range(segmentCount).map(() => []);
-  for (const point of levelPoints) {
-    segments[Math.floor(((point.x - left) / length) * segmentCount)]!.push(point);
-  }
-  const knots = segments.map(computeCentroid);
-  const vertexCount = 2 * segmentCount + 1;
-  const centerline = range(vertexCount).map((index) => {
-    const x =
-      left -
-      margin * END_MARGIN_RATIO +
-      ((length + 2 * margin * END_MARGIN_RATIO) * index) / (vertexCount - 1);
+  const segments = groupBy(levelPoints, ({ x }) =>
+    Math.floor(((x - left) / length) * segmentCount),
+  );
+  const knots = Object.values(segments).map(computeCentroid);
+  const centerline = range(2 * segmentCount + 1).map((index) => {
+    const x = left - endMargin + ((length + 2 * endMargin) * index) / (2 * segmentCount);
     return rotatePoint({ x, y: interpolateY(knots, x) }, angle);
   });
   return { centerline, height: thickness + 2 * margin };

@@ -37,6 +37,16 @@ export function rotateImage(image: GrayImage, angle: number): Promise<GrayImage>
   return renderGrayImage(openGrayImage(image).rotate(degrees, { background: "gray" }));
 }
 
+/** Columns past the right edge of `image` are white. */
+export function sliceColumns(image: GrayImage, left: number, width: number): GrayImage {
+  const pixels = new Uint8Array(width * image.height).fill(255);
+  for (let row = 0; row < image.height; row++) {
+    const sourceRow = image.pixels.subarray(row * image.width, (row + 1) * image.width);
+    pixels.set(sourceRow.subarray(left, left + width), row * width);
+  }
+  return { pixels, width, height: image.height };
+}
+
 function openGrayImage({ pixels, width, height }: GrayImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }

@@ -6,7 +6,7 @@ import type { GrayImage } from "./grayImage";
 import { readWithPaddle } from "./readWithPaddle";
 import { computeMeanConfidence, type Word } from "./word";
 
-const SAMPLE_LINE_COUNT = 4;
+const SAMPLE_LINE_COUNT = 3;
 const SAMPLE_VERTEX_COUNT = 5;
 /** Text that reads this well is not upside down, so the reverse is not tried. */
 const MIN_UPRIGHT_CONFIDENCE = 0.9;

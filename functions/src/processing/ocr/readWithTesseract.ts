@@ -2,32 +2,34 @@ import path from "node:path";
 import { Worker as WorkerThread } from "node:worker_threads";
 
 import { memoize, range } from "es-toolkit";
-import type { Worker } from "tesseract.js";
+import type { Page, Worker } from "tesseract.js";
 
-import type { GrayImage } from "./grayImage";
+import { sliceColumns, type GrayImage } from "./grayImage";
 import { THREAD_COUNT } from "./threadCount";
-import type { Word } from "./word";
+import { shiftWords, type Word } from "./word";
 
 /** ISO 639-3 codes. Each needs its `@tesseract.js-data` package. */
 export const ACCENTED_LANGUAGES = ["fra", "deu", "spa", "por", "ita"] as const;
 
 export type Language = "eng" | (typeof ACCENTED_LANGUAGES)[number];
 
-/** Every page needs these workers, so they stay loaded. Other languages start one for each call. */
-const RESIDENT_WORKER_COUNTS: Partial<Record<Language, number>> = { eng: THREAD_COUNT, fra: 1 };
+/** Most pages need these, so their workers stay loaded. Other languages start one for each call. */
+const RESIDENT_LANGUAGES: Language[] = ["eng", "fra"];
 
-/** Clears the name of a word list that the Italian model asks for and its package lacks. */
-const TESSERACT_CONFIG = "user_words_suffix ";
+const MAX_INK_VALUE = 170;
+const INK_MARGIN = 2;
+const MIN_IMAGE_WIDTH = 12;
 
 const loadResidentWorkers = memoize((language: Language): Promise<Worker[]> =>
-  Promise.all(range(RESIDENT_WORKER_COUNTS[language] ?? 0).map(() => startWorker(language))),
+  Promise.all(range(THREAD_COUNT).map(() => startWorker(language))),
 );
 
 /** Reads each crop as one line. Calls for the same `language` must not overlap. */
 export async function readWithTesseract(crops: GrayImage[], language: Language): Promise<Word[][]> {
   if (crops.length === 0) return [];
-  const residentWorkers = await loadResidentWorkers(language);
-  if (residentWorkers.length > 0) return readCrops(residentWorkers, crops);
+  if (RESIDENT_LANGUAGES.includes(language)) {
+    return readCrops(await loadResidentWorkers(language), crops);
+  }
   const worker = await startWorker(language);
   return readCrops([worker], crops).finally(() => worker.terminate());
 }
@@ -36,17 +38,12 @@ async function startWorker(language: Language): Promise<Worker> {
   const { createWorker, OEM, PSM } = (await import("tesseract.js")).default;
   const packageDirectory = path.dirname(require.resolve(`@tesseract.js-data/${language}`));
   const worker = await new Promise<Worker>((resolve, reject) => {
-    createWorker(
-      language,
-      OEM.LSTM_ONLY,
-      {
-        langPath: path.join(packageDirectory, "4.0.0_best_int"),
-        cacheMethod: "none",
-        // Without a handler, tesseract.js throws a job's error outside any promise.
-        errorHandler: reject,
-      },
-      TESSERACT_CONFIG,
-    ).then(resolve, reject);
+    createWorker(language, OEM.LSTM_ONLY, {
+      langPath: path.join(packageDirectory, "4.0.0_best_int"),
+      cacheMethod: "none",
+      // Without a handler, tesseract.js throws a job's error outside any promise.
+      errorHandler: reject,
+    }).then(resolve, reject);
   });
   await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: "0" });
   return worker;
@@ -71,19 +68,36 @@ function getThread(worker: Worker): WorkerThread {
   throw new Error("tesseract.js worker has no `worker` thread property");
 }
 
+/** Trims the crop's ends first, because Tesseract reads a blank margin as a quotation mark. */
 async function readCrop(worker: Worker, crop: GrayImage): Promise<Word[]> {
-  const { data } = await worker.recognize(encodePgm(crop), {}, { text: false, blocks: true });
-  return (data.blocks ?? [])
+  const columns = range(crop.width);
+  const firstInkColumn = columns.findIndex((column) => hasInk(crop, column));
+  if (firstInkColumn === -1) return [];
+  const left = Math.max(firstInkColumn - INK_MARGIN, 0);
+  const right = columns.findLastIndex((column) => hasInk(crop, column)) + 1 + INK_MARGIN;
+  const image = encodePgm(sliceColumns(crop, left, Math.max(right - left, MIN_IMAGE_WIDTH)));
+  const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+  return shiftWords(listWords(data), left);
+}
+
+function listWords({ blocks }: Page): Word[] {
+  return (blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
     .flatMap((line) => line.words)
-    .filter(({ text }) => text.trim() !== "")
     .map(({ text, confidence, bbox }) => ({
-      text: text.trim(),
+      text: text.replaceAll(" ", ""),
       confidence: confidence / 100,
       left: bbox.x0,
       right: bbox.x1,
-    }));
+    }))
+    .filter(({ text }) => text !== "");
+}
+
+/** Looks only at the middle rows, since the margins can hold parts of the neighbouring lines. */
+function hasInk({ pixels, width, height }: GrayImage, column: number): boolean {
+  const rows = range(Math.round(height / 5), Math.round((4 * height) / 5));
+  return rows.some((row) => pixels[row * width + column]! <= MAX_INK_VALUE);
 }
 
 function encodePgm({ pixels, width, height }: GrayImage): Buffer {

@@ -5,9 +5,9 @@ import { arrangeLines, type Paragraph } from "./arrangeLines";
 import { findLines } from "./findLines";
 import { getCorners, type LineRegion } from "./geometry";
 import { decodeImage, type GrayImage } from "./grayImage";
+import { isUnclearPage, selectLegibleLines } from "./legibility";
 import { readLines } from "./readLines";
 import { restoreAccents } from "./restoreAccents";
-import { selectLegibleLines } from "./selectLegibleLines";
 
 export type RecognizedPage = Pick<TextSection, "text" | "spans" | "isUnclear">;
 
@@ -24,9 +24,9 @@ export async function recognizePage(image: Uint8Array): Promise<RecognizedPage> 
   try {
     const page = await decodeImage(image);
     const regions = await findLines(page);
-    const textLines = await restoreAccents(await readLines(page, regions));
-    const { lines, isUnclear } = selectLegibleLines(textLines);
-    return { ...composeText(arrangeLines(lines), page), isUnclear };
+    const lines = await restoreAccents(await readLines(page, regions));
+    const paragraphs = arrangeLines(selectLegibleLines(lines));
+    return { ...composeText(paragraphs, page), isUnclear: isUnclearPage(lines) };
   } finally {
     pageMutex.release();
   }

@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import type { GrayImage } from "./grayImage";
-import type { TextLine, Word } from "./word";
+import { sliceColumns } from "./grayImage";
+import { shiftWords, type TextLine, type Word } from "./word";
 
 /** Consecutive words of a line, with the part of the line's crop that shows them. */
 export type Phrase = Pick<TextLine, "crop" | "words">;
@@ -57,18 +57,4 @@ function findBoundary({ words, crop }: TextLine, index: number): number {
   if (!previous) return 0;
   if (!next) return crop.width;
   return clamp(Math.round((previous.right + next.left) / 2), 0, crop.width);
-}
-
-/** Columns past the right edge of `image` are white. */
-function sliceColumns(image: GrayImage, left: number, width: number): GrayImage {
-  const pixels = new Uint8Array(width * image.height).fill(255);
-  for (let row = 0; row < image.height; row++) {
-    const sourceRow = image.pixels.subarray(row * image.width, (row + 1) * image.width);
-    pixels.set(sourceRow.subarray(left, left + width), row * width);
-  }
-  return { pixels, width, height: image.height };
-}
-
-function shiftWords(words: Word[], offset: number): Word[] {
-  return words.map((word) => ({ ...word, left: word.left + offset, right: word.right + offset }));
 }

@@ -1,4 +1,4 @@
-import { deburr, without, zipWith } from "es-toolkit";
+import { deburr, zipWith } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
 import { alignReadings } from "./alignReadings";
@@ -15,8 +15,11 @@ import {
 
 type ReadingComparator = (original: Word[], rereading: Word[]) => boolean;
 
-const MAX_RARE_WORD_FREQUENCY = 0.00001;
+const NAME_LANGUAGES: Language[] = ["deu", "spa", "por"];
+const MAX_RARE_WORD_FREQUENCY = 0.000005;
 const MIN_ACCENT_CONFIDENCE = 0.85;
+/** Tesseract reaches this only for a word in its model's dictionary. */
+const DICTIONARY_WORD_CONFIDENCE = 0.95;
 const MIN_SAME_LETTERS_CONFIDENCE = 0.5;
 const MAX_CHANGED_CHARACTER_SHARE = 0.3;
 const MIN_LANGUAGE_SAMPLE_LENGTH = 60;
@@ -28,18 +31,16 @@ const MIN_ACCENTED_WORD_SHARE = 0.02;
  * model has the most, so it probes the rare words; if it sees an accent, the other models are used.
  */
 export async function restoreAccents(lines: TextLine[]): Promise<TextLine[]> {
-  let result = await rereadRareWords(lines, "fra");
+  let result = await rereadAccents(lines, isRareWord, "fra");
   const words = result.flatMap((line) => line.words);
   const accentedWords = words.filter(hasAccent);
   if (!accentedWords.some(({ confidence }) => confidence >= MIN_ACCENT_CONFIDENCE)) return lines;
 
   const pageLanguage = await detectAccentedLanguage(words);
-  if (pageLanguage) {
-    const readings = await rereadPhrases(result, pageLanguage, isBetterInPageLanguage);
-    return zipWith(result, readings, (line, reading) => ({ ...line, words: reading }));
-  }
-  for (const language of without(ACCENTED_LANGUAGES, "fra")) {
-    result = await rereadRareWords(result, language);
+  if (pageLanguage) result = await rereadPage(result, pageLanguage);
+  if (!result.some((line) => line.words.some(hasDoubtfulAccent))) return result;
+  for (const language of NAME_LANGUAGES) {
+    result = await rereadAccents(result, mayBeForeignName, language);
   }
   return result;
 }
@@ -52,8 +53,17 @@ async function detectAccentedLanguage(words: Word[]): Promise<Language | undefin
   return ACCENTED_LANGUAGES.find((language) => language === code);
 }
 
-function rereadRareWords(lines: TextLine[], language: Language): Promise<TextLine[]> {
-  return rereadWords(lines, isRareWord, (phrases) =>
+async function rereadPage(lines: TextLine[], language: Language): Promise<TextLine[]> {
+  const readings = await rereadPhrases(lines, language, isBetterInPageLanguage);
+  return zipWith(lines, readings, (line, words) => ({ ...line, words }));
+}
+
+function rereadAccents(
+  lines: TextLine[],
+  isSelected: (word: Word) => boolean,
+  language: Language,
+): Promise<TextLine[]> {
+  return rereadWords(lines, isSelected, (phrases) =>
     rereadPhrases(phrases, language, hasBetterAccents),
   );
 }
@@ -100,10 +110,22 @@ function isAlphabetic(words: Word[]): boolean {
   return !/[\d£€$@]/.test(joinWords(words));
 }
 
-function isRareWord({ text }: Word): boolean {
-  return findLetterRuns(text).some(
-    (letters) => letters.length > 2 && getWordFrequency(letters) <= MAX_RARE_WORD_FREQUENCY,
+function isRareWord(word: Word): boolean {
+  return (
+    isAlphabetic([word]) &&
+    findLetterRuns(word.text).some(
+      (letters) => letters.length > 2 && getWordFrequency(letters) <= MAX_RARE_WORD_FREQUENCY,
+    )
   );
+}
+
+/** A model gives the nearest letter that it has: "ô" for "ó", and "B" for "ß". */
+function hasDoubtfulAccent(word: Word): boolean {
+  return hasAccent(word) ? word.confidence < DICTIONARY_WORD_CONFIDENCE : /[a-z]B/.test(word.text);
+}
+
+function mayBeForeignName(word: Word): boolean {
+  return hasDoubtfulAccent(word) || (isRareWord(word) && /^\p{Lu}/u.test(word.text));
 }
 
 function hasAccent({ text }: Word): boolean {

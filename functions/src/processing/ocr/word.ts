@@ -34,3 +34,7 @@ export function computeMeanConfidence(words: Word[]): number {
   const confidenceSum = sumBy(words, (word) => word.confidence * word.text.length);
   return confidenceSum / Math.max(countCharacters(words), 1);
 }
+
+export function shiftWords(words: Word[], offset: number): Word[] {
+  return words.map((word) => ({ ...word, left: word.left + offset, right: word.right + offset }));
+}
