@@ -34,7 +34,7 @@ export async function redactMemoryFromAnswers(
   }
 }
 
-export function redactQuestion(question: StoredQuestion, memoryId: string): StoredQuestion {
+function redactQuestion(question: StoredQuestion, memoryId: string): StoredQuestion {
   const sources = question.sources.map((source) =>
     source.memoryId === memoryId ? { ...source, quote: "", isDeleted: true } : source,
   );

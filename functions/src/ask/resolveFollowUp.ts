@@ -15,7 +15,7 @@ export function resolveFollowUp(
   previousText: string,
 ): string {
   const previousSubject = listSubjectNouns(parseQuestion(models, previousText));
-  if (previousSubject.length === 0) return text;
+  if (previousSubject.length === 0 || !/\p{L}/u.test(text)) return text;
 
   const newSubject = NEW_SUBJECT_PATTERN.exec(text)?.groups?.subject;
   if (newSubject && isNounPhrase(models, newSubject)) {
@@ -64,5 +64,5 @@ function replaceSubject(
   const replaced =
     previousName && /^\p{Lu}\S*$/u.test(newSubject) ? [previousName] : previousSubject;
   const before = previousText.slice(0, replaced[0]?.start);
-  return before + newSubject.replace(/['’]s$/, "") + previousText.slice(replaced.at(-1)?.end);
+  return before + newSubject.replace(/^(?:the|my|our) |['’]s$/gi, "") + previousText.slice(replaced.at(-1)?.end);
 }

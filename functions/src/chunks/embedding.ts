@@ -15,8 +15,9 @@ export const EMBEDDING_VERSION = 1;
 // With the sentence vector's 512, this reaches Firestore's limit of 2,048 dimensions.
 const TERM_DIMENSION_COUNT = 1_536;
 const DIMENSIONS_PER_TERM = 4;
-const SENTENCE_SHARE = 0.55;
-const CONTEXT_TERM_WEIGHT = 0.4;
+const SENTENCE_SHARE = 0.6;
+const CONTEXT_TERM_WEIGHT = 0.25;
+const RARITY_EXPONENT = 1.5;
 const MAX_ENCODED_LENGTH = 300;
 
 /** Context adds only to the term vector. */
@@ -68,7 +69,7 @@ function buildEncoderText({ tokens }: EmbeddingInput): string {
 /** Signed feature hashing. Several dimensions for each term keep one collision from being a match. */
 function buildTermVector(models: EmbeddingModels, input: EmbeddingInput): number[] {
   const weighTerms = (tokens: Token[], scale: number): [string, number][] =>
-    tokens.map(({ term, lemma }) => [term, scale * models.getWordRarity(lemma)]);
+    tokens.map(({ term, lemma }) => [term, scale * models.getWordRarity(lemma) ** RARITY_EXPONENT]);
   const termWeights = new Map([
     ...weighTerms(input.contextTokens, CONTEXT_TERM_WEIGHT),
     ...weighTerms(input.tokens, 1),

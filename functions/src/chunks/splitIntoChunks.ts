@@ -8,7 +8,7 @@ import type { ChunkContent } from "./chunk";
 
 // A short focus retrieves best. A long text gets a longer one, which bounds its chunk count.
 const LONG_TEXT_LENGTH = 100_000;
-const FOCUS_LENGTH = 200;
+const FOCUS_LENGTH = 120;
 const LONG_TEXT_FOCUS_LENGTH = 600;
 const MAX_OVERLAP_LENGTH = 300;
 

@@ -32,7 +32,7 @@ export function findDates(analysis: AnalyzedText): TextRange[] {
     .parse(text)
     .filter(({ start }) => start.isCertain("month") || start.isCertain("weekday"))
     .filter((result) => ![...result.tags()].some((tag) => /relativeDate|\/now$/.test(tag)))
-    .map((result) => ({ start: result.index, end: result.index + result.text.length }));
+    .map((result) => ({ start: result.index + (/^on /i.test(result.text) ? "on ".length : 0), end: result.index + result.text.length }));
   return [
     ...findEntities(analysis, "DATE").filter((range) => /\D/.test(sliceRange(text, range))),
     ...findMatchRanges(text, WEEKDAYS_PATTERN),
@@ -87,7 +87,7 @@ export function findNames(thesaurus: Thesaurus, analysis: AnalyzedText): Token[]
     (token) =>
       token.partOfSpeech === "PROPN" &&
       token.isCapitalized &&
-      (token.start > 0 || isPersonWord(thesaurus, token)) &&
+      (token.start > 0 || isPersonWord(thesaurus, token) || /^\w+['’]s /.test(analysis.text)) &&
       analysis.text[token.end] !== ":",
   );
   return excludeRanges(names, findDates(analysis));

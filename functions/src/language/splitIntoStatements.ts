@@ -6,6 +6,8 @@ import { findMatchRanges, mergeRanges, shiftRange, sliceRange } from "./textRang
 const MAX_STATEMENT_LENGTH = 500;
 // Shorter lines are headings, list items or table rows, however the next line starts.
 const MIN_WRAPPED_LINE_LENGTH = 35;
+const UNFINISHED_PROSE_PATTERN = / \p{Ll}+,?(?: [\p{L}\d]+,?){0,3}$/u;
+const ROW_PATTERN = /^[^:]{1,30}:\s|\t| {2}|^[-•*☑☐]\s/;
 // Bounds the tokenizer's regular expressions, which are superlinear on text without spaces.
 const MAX_PARAGRAPH_LENGTH = 4_000;
 
@@ -25,6 +27,7 @@ export function splitIntoStatements(
   )
     .flatMap((paragraph) => splitLongRange(text, paragraph, MAX_PARAGRAPH_LENGTH))
     .flatMap((paragraph) => splitIntoSentences(text, paragraph, analyzeText))
+    .flatMap((sentence) => splitAfterTimes(text, sentence))
     .flatMap((sentence) => splitLongRange(text, sentence, MAX_STATEMENT_LENGTH));
 }
 
@@ -41,14 +44,20 @@ function splitIntoSentences(
   );
 }
 
+/** wink-nlp reads the full stop of "at 8:30 am. We" as part of the time. */
+function splitAfterTimes(text: string, sentence: TextRange): TextRange[] {
+  return findMatchRanges(sliceRange(text, sentence), /\S.*?(?:\d ?[ap]\.?m\.(?=\s+\p{Lu})|$)/gsu).map(
+    (range) => shiftRange(range, sentence.start),
+  );
+}
+
 function isWrapped(text: string, paragraph: TextRange, nextLine: TextRange): boolean {
   const lineText = text.slice(text.lastIndexOf("\n", paragraph.end - 1) + 1, paragraph.end);
   const nextLineText = sliceRange(text, nextLine);
   const hasBlankLine = /\n\s*\n/.test(text.slice(paragraph.end, nextLine.start));
   if (hasBlankLine || lineText.length < MIN_WRAPPED_LINE_LENGTH) return false;
   if (/^\p{Ll}/u.test(nextLineText)) return true;
-  const isNextLineRow = /^[^:]{1,30}:\s|\t| {2}|^[-•*]\s/.test(nextLineText);
-  return /[\p{Ll},]$/u.test(lineText) && !isNextLineRow;
+  return UNFINISHED_PROSE_PATTERN.test(lineText) && !ROW_PATTERN.test(nextLineText);
 }
 
 /** Cuts at the last clause boundary in the second half of each piece, else at the last space. */

@@ -3,6 +3,7 @@ import { stem } from "porter2";
 import type { Document, PartOfSpeech, WinkMethods } from "wink-nlp";
 
 import type { TextRange } from "../../../domain/textSection";
+import { findMatchRanges } from "./textRanges";
 
 export type Token = TextRange & {
   /** Lowercase form, without accents. */
@@ -28,7 +29,8 @@ export type AnalyzedText = {
 
 export type TextAnalyzer = (text: string) => AnalyzedText;
 
-const LINE_END_HYPHEN = "-\n";
+// One word despite its hyphen: "Wi-Fi", "e-mail", and any word divided at the end of a line.
+const HYPHENATED_WORD_PATTERN = /(?<![\p{L}\d-])(?:\p{L}{1,2}-\p{L}{2,}|\p{L}+-\n\p{Ll}+)/gu;
 const FUNCTION_PARTS_OF_SPEECH = new Set(["ADP", "AUX", "CCONJ", "DET", "PART", "PRON", "SCONJ"]);
 const LEXICAL_PARTS_OF_SPEECH = new Set(["NOUN", "PROPN", "NUM", "VERB", "ADJ"]);
 
@@ -50,11 +52,13 @@ export function getContentTokens({ tokens }: AnalyzedText): Token[] {
 function analyzeText(nlp: WinkMethods, text: string): AnalyzedText {
   const normalizedText = normalizePunctuation(text);
   const document = nlp.readDoc(normalizedText);
-  const tokens = readTokens(nlp, document, normalizedText).map((token) =>
-    text.slice(token.start, token.end + 1).includes(LINE_END_HYPHEN) && token.isContent
-      ? { ...token, end: token.end + LINE_END_HYPHEN.length }
-      : token,
+  const joinedWordEnds = new Map(
+    findMatchRanges(text, HYPHENATED_WORD_PATTERN).map(({ start, end }) => [start, end]),
   );
+  const tokens = readTokens(nlp, document, normalizedText).map((token) => ({
+    ...token,
+    end: Math.max(token.end, joinedWordEnds.get(token.start) ?? 0),
+  }));
   const toRange = ([firstIndex = 0, lastIndex = 0]: number[]): TextRange => ({
     start: tokens[firstIndex]?.start ?? 0,
     end: tokens[lastIndex]?.end ?? 0,
@@ -79,7 +83,7 @@ function analyzeText(nlp: WinkMethods, text: string): AnalyzedText {
  */
 function normalizePunctuation(text: string): string {
   return text
-    .replace(/(?<=\p{Ll})-\n(\p{Ll}+)/gu, "$1  ")
+    .replace(HYPHENATED_WORD_PATTERN, (word) => word.replace(/-\n?/, "").padEnd(word.length))
     .replace(/\s/g, " ")
     .replaceAll("’", "'")
     .replaceAll("–", "-")

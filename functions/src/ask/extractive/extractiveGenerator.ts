@@ -1,10 +1,11 @@
-import { maxBy, orderBy, sortBy, sumBy, uniqBy } from "es-toolkit";
+import { maxBy, orderBy, sortBy, uniqBy } from "es-toolkit";
 
 import type { RetrievedChunk } from "../../chunks/retrieveChunks";
 import type { LanguageModels } from "../../language/languageModels";
 import { mergeRanges, overlapsRange, sliceRange } from "../../language/textRanges";
 import type { AnswerGenerator, AnswerRequest, Claim } from "../answerGenerator";
 import { findDisagreement } from "./findDisagreement";
+import { isAnswer } from "./isAnswer";
 import { matchStatements } from "./matchStatements";
 import { parseQuestion } from "./parseQuestion";
 import { quotePassage } from "./quotePassage";
@@ -44,7 +45,7 @@ function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk
   if (question.terms.length === 0) return [];
   const statements = scoreStatements(question, matchStatements(models, question, chunks));
   const best = maxBy(statements, ({ score }) => score);
-  if (!best || computeMemoryOdds(best.chunk.memoryId, statements) < 1) return [];
+  if (!best || !isAnswer(question, best)) return [];
 
   const rival = findDisagreement(models, question, best, statements);
   if (!rival) return [quotePassage(selectPassage(best, statements, MAX_PASSAGE_LENGTH))];
@@ -53,13 +54,6 @@ function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk
     const maxLength = index === 0 ? MAX_NEWER_PASSAGE_LENGTH : MAX_OLDER_PASSAGE_LENGTH;
     return { ...quotePassage(selectPassage(statement, [statement], maxLength)), isDated: true };
   });
-}
-
-/** The odds that one of the memory's statements answers the question, against that none does. */
-function computeMemoryOdds(memoryId: string, statements: ScoredStatement[]): number {
-  return sumBy(statements, ({ chunk, score }) =>
-    chunk.memoryId === memoryId ? Math.exp(score) : 0,
-  );
 }
 
 /** One passage that answers both parts is quoted once, with both values emphasised. */

@@ -3,15 +3,15 @@ import { maxBy, orderBy } from "es-toolkit";
 import { findNames } from "../../language/findEntities";
 import { sliceRange } from "../../language/textRanges";
 import type { Thesaurus } from "../../language/thesaurus";
+import { isAnswer } from "./isAnswer";
 import type { TermMatches } from "./matchTerms";
 import type { ParsedQuestion, QuestionTerm } from "./parseQuestion";
 import type { ScoredStatement } from "./scoreStatements";
 
 const MAX_SCORE_GAP = 2;
-const MIN_RIVAL_SCORE = -1;
 const MIN_MATCH_STRENGTH = 0.65;
 const CHANGE_PATTERN =
-  /\b(?:now|instead|chang(?:e[ds]|ing)|mov(?:e[ds]|ing)|re(?:book|schedul|arrang)ed|postponed|(?:in|de)creas(?:e[ds]?|ing)|ris(?:es?|ing)|(?:up|down|back|forward) to)\b/i;
+  /\b(?:now|instead|chang(?:e[ds]|ing)|mov(?:e[ds]|ing)|re(?:book|schedul|arrang)ed|postponed|(?:in|de)creas(?:e[ds]?|ing)|ris(?:es?|ing)|(?:go\w*|went|put\w*) (?:\w+ ){0,3}up|(?:down|back|forward) to)\b/i;
 
 /** Returns the newest statement of another memory that gives a different value from `best`. */
 export function findDisagreement(
@@ -56,7 +56,8 @@ function answersEqually(
 ): boolean {
   const otherTerms = listMatchedTerms(question, other.contextMatches);
   return (
-    other.score >= Math.max(best.score - MAX_SCORE_GAP, MIN_RIVAL_SCORE) &&
+    best.score - other.score <= MAX_SCORE_GAP &&
+    isAnswer(question, other) &&
     listMatchedTerms(question, best.contextMatches).every((term) => otherTerms.includes(term))
   );
 }
@@ -83,7 +84,7 @@ function announcesChange(
   const bestText = `${best.chunk.memoryTitle} ${best.chunk.text}`.toLowerCase();
   return (
     keyTerm !== undefined &&
-    otherTerms.includes(keyTerm) &&
+    listMatchedTerms(question, other.textMatches).includes(keyTerm) &&
     findNames(thesaurus, other.analysis).every(({ word }) => bestText.includes(word))
   );
 }

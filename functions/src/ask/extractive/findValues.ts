@@ -31,7 +31,7 @@ const IDENTIFIER_PATTERN = /(?<![\w/-])(?=[\w/-]*\d)[\w/-]{3,}/g;
 const PLACE_PREPOSITION_PATTERN =
   /\b(?:in|at|on|under|behind|beside|near|inside|above|below|by|next to|top of)(?: the| an?| my| our)?\b/gi;
 const LABELLED_VALUE_PATTERN =
-  /^(?<separator> ?[:=] ?| - | (?:is|are)(?: now)? )(?<value>\S+?(?: \S+?){0,3}?)(?=[,;.!]?$|[,;] )/;
+  /^(?<separator> ?[:=] ?| - | (?:is|are)(?: now)? | (?=\S*\d))(?<value>\S+?(?: \S+?){0,3}?)(?=[,;.!]?$|[,;] )/;
 const YEAR_LENGTH = 4;
 
 const CANDIDATE_FINDERS: Record<ValueType, CandidateFinder> = {

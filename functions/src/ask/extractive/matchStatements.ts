@@ -32,9 +32,6 @@ type AnalyzedStatement = Statement & {
 export type MatchedStatement = AnalyzedStatement & {
   /** Own matches, the title's, the saved date's, and nearby statements' reduced by distance. */
   contextMatches: TermMatches;
-  /** Matches anywhere in the retrieved part of the memory. */
-  memoryMatches: TermMatches;
-  savedDateMatches: TermMatches;
 };
 
 type Matcher = {
@@ -56,7 +53,11 @@ export function matchStatements(
   question: ParsedQuestion,
   chunks: RetrievedChunk[],
 ): MatchedStatement[] {
-  const matcher = { models, question, matchToken: createTokenMatcher(models, question.terms) };
+  const retrievedTerms = new Set(
+    chunks.flatMap(({ text }) => models.analyzeText(text).tokens.map(({ term }) => term)),
+  );
+  const matchToken = createTokenMatcher(models, question.terms, retrievedTerms);
+  const matcher = { models, question, matchToken };
   return Object.values(groupBy(chunks, ({ memoryId }) => memoryId)).flatMap((memoryChunks) =>
     matchMemory(matcher, memoryChunks),
   );
@@ -73,18 +74,12 @@ function matchMemory(matcher: Matcher, chunks: RetrievedChunk[]): MatchedStateme
   const title = analyzeStatement(matcher, { start: 0, end: 0, chunk, text, label: "", similarity });
   const savedDateMatches = matchSavedDate(matcher.question, chunk.memoryCreatedAt);
   const sharedMatches = [title.textMatches, savedDateMatches];
-  const memoryMatches = combineMatches(terms, [
-    ...sharedMatches,
-    ...statements.map(({ ownMatches }) => ownMatches),
-  ]);
   const isOnlyValueInTitle =
     title.values.isCertain && !statements.some(({ values }) => values.isCertain);
   const candidates =
     statements.length === 0 || isOnlyValueInTitle ? [title, ...statements] : statements;
   return candidates.map((statement) => ({
     ...statement,
-    memoryMatches,
-    savedDateMatches,
     contextMatches: combineMatches(terms, [
       ...sharedMatches,
       statement.ownMatches,

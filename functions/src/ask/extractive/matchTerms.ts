@@ -15,15 +15,27 @@ const MIN_TWO_EDIT_LENGTH = 8;
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_KNOWN_PREFIX_LENGTH = 5;
 // A word more frequent than this has so many senses that its relations count for less.
-const SPECIFIC_WORD_RARITY = 0.5;
+const SPECIFIC_WORD_RARITY = 0.7;
+// Where the saved text uses the question's own word, a merely related word means something else.
+const REDUNDANT_RELATION_SCALE = 0.5;
 
+/** `retrievedTerms` holds the term of every token in the retrieved chunks. */
 export function createTokenMatcher(
   models: LanguageModels,
   terms: QuestionTerm[],
+  retrievedTerms: Set<string>,
 ): (token: Token) => TermMatches {
-  return memoize((token: Token) => terms.map((term) => matchTerm(models, term, token)), {
-    getCacheKey: ({ word, lemma }) => `${word} ${lemma}`,
-  });
+  const matchToken = (token: Token): TermMatches => {
+    const matches = terms.map(
+      (term) =>
+        matchSpelling(models, term, token) ||
+        matchMeaning(models, term, token) * (retrievedTerms.has(term.term) ? REDUNDANT_RELATION_SCALE : 1),
+    );
+    // A token stands for one word of the question.
+    const bestMatch = Math.max(...matches);
+    return matches.map((match) => (match === bestMatch ? match : 0));
+  };
+  return memoize(matchToken, { getCacheKey: ({ word, lemma }) => `${word} ${lemma}` });
 }
 
 /** Takes the best match of each term. */
@@ -31,11 +43,14 @@ export function combineMatches(terms: QuestionTerm[], matchLists: TermMatches[])
   return terms.map((_, index) => Math.max(0, ...matchLists.map((matches) => matches[index] ?? 0)));
 }
 
-function matchTerm(models: LanguageModels, term: QuestionTerm, token: Token): number {
+function matchSpelling(models: LanguageModels, term: QuestionTerm, token: Token): number {
   if (term.term === token.term || term.word === token.word) return 1;
   if (/\d/.test(term.word)) return 0;
   if (isMisspelling(models, term, token)) return MISSPELLING_STRENGTH;
-  if (isPrefix(models, term, token) || isPrefix(models, token, term)) return PREFIX_STRENGTH;
+  return isPrefix(models, term, token) || isPrefix(models, token, term) ? PREFIX_STRENGTH : 0;
+}
+
+function matchMeaning(models: LanguageModels, term: QuestionTerm, token: Token): number {
   const strength = Math.max(
     ...term.thesaurusKeys.map((key) => models.lookUpWord(key).relatedTerms.get(token.term) ?? 0),
     models.lookUpWord(token.lemma).relatedTerms.get(term.term) ?? 0,
@@ -49,9 +64,13 @@ function isMisspelling(models: LanguageModels, first: Token, second: Token): boo
   return (
     length >= MIN_MISSPELLING_LENGTH &&
     first.word[0] === second.word[0] &&
-    distance(first.word, second.word) <= (length >= MIN_TWO_EDIT_LENGTH ? 2 : 1) &&
+    distance(first.word, second.word) <= (length >= MIN_TWO_EDIT_LENGTH || isAnagram(first.word, second.word) ? 2 : 1) &&
     [first, second].some(({ lemma }) => !models.lookUpWord(lemma).isKnown)
   );
+}
+
+function isAnagram(first: string, second: string): boolean {
+  return [...first].sort().join("") === [...second].sort().join("");
 }
 
 /** True for an abbreviation, as "exp" is of "expires", and for the first part of a compound. */

@@ -29,6 +29,7 @@ export type QuestionTerm = Token & {
 };
 
 export type ParsedQuestion = {
+  tokens: Token[];
   terms: QuestionTerm[];
   /** Null when the wording does not say what form the answer takes. */
   valueType: ValueType | null;
@@ -41,6 +42,7 @@ const QUESTION_PHRASES: [ValueType, RegExp][] = [
   ["phone", /\b(?:phone|telephone|mobile|contact) number\b/gi],
   ["email", /\be-?mail address\b/gi],
   ["price", /\bhow much(?= (?:is|are|was|were)\b|['’]s|.*\b(?:cost|charge|pay|owe|spend)\b)/gi],
+  ["price", /\bwhat(?= (?:do|does|did|will|would)\b.*\b(?:cost|charge|pay)\b)/gi],
   ["duration", /\bhow (?:long|often|soon)\b/gi],
   [
     "quantity",
@@ -70,9 +72,12 @@ const NOUN_CATEGORIES: [ValueType, string[]][] = [
   ["price", ["cost", "fund", "charge", "income"]],
   ["quantity", ["magnitude", "magnitude_relation", "physical_property"]],
 ];
-const FRAMING_LEMMAS = new Set(["be", "do", "have", "kind", "type", "sort"]);
+const REQUEST_PATTERN = /^(?:(?:can|could) you )?(?:please )?(?:(?:tell|remind|show) me|do you (?:know|remember)),? /i;
+const FRAMING_LEMMAS = new Set(["be", "do", "have", "need", "say", "mention", "kind", "type", "sort"]);
 
-export function parseQuestion(models: LanguageModels, text: string): ParsedQuestion {
+export function parseQuestion(models: LanguageModels, question: string): ParsedQuestion {
+  // A request becomes a clause boundary of the same length, so that offsets stay valid.
+  const text = question.replace(REQUEST_PATTERN, (request) => ", ".padStart(request.length));
   const [phrase] = QUESTION_PHRASES.flatMap(([type, pattern]) =>
     findMatchRanges(text, pattern).map((range) => ({ ...range, type })),
   );
@@ -96,7 +101,7 @@ export function parseQuestion(models: LanguageModels, text: string): ParsedQuest
         (token === askedNoun && (valueType === null || valueType === "quantity")),
     };
   });
-  return { terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };
+  return { tokens, terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };
 }
 
 function isTerm(token: Token): boolean {
@@ -109,7 +114,7 @@ function findAskedNoun(tokens: Token[]): Token | null {
   if (pronounIndex === -1 && !tokens[0]?.isContent) return null;
   const remainder = dropWhile(
     tokens.slice(pronounIndex + 1),
-    (token) => !isTerm(token) && (token.partOfSpeech !== "AUX" || token.lemma === "be"),
+    (token) => !isTerm(token) && (!["AUX", "VERB"].includes(token.partOfSpeech) || token.lemma === "be"),
   );
   const phrase = takeWhile(
     remainder,

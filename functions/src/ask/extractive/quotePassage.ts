@@ -3,9 +3,9 @@ import { maxBy } from "es-toolkit";
 import type { TextRange } from "../../../../domain/textSection";
 import { containsRange, shiftRange, sliceRange } from "../../language/textRanges";
 import type { Claim } from "../answerGenerator";
+import { measureProximity } from "./measureProximity";
 import type { ScoredStatement } from "./scoreStatements";
 import type { SelectedPassage } from "./selectPassage";
-import { measureProximity } from "./splitIntoSegments";
 
 const ELLIPSIS = "…";
 

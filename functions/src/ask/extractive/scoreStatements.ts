@@ -1,142 +1,55 @@
-import { mean, sumBy } from "es-toolkit";
+import { intersection, windowed } from "es-toolkit";
 
+import type { Token } from "../../language/textAnalyzer";
+import { computeCoverage, measureVerbMatch, sumFeatures, sumMatchedWeight, type Feature, type FeatureInput } from "./features";
 import type { MatchedStatement } from "./matchStatements";
-import type { TermMatches } from "./matchTerms";
-import type { ParsedQuestion, ValueType } from "./parseQuestion";
+import { measureProximity } from "./measureProximity";
+import type { ParsedQuestion } from "./parseQuestion";
 
-/** `score` is the log odds of "this statement answers the question" against "none does". */
+/** A difference of two scores is the log odds that one statement, not the other, is the answer. */
 export type ScoredStatement = MatchedStatement & { score: number };
 
-type FeatureInput = MatchedStatement & { question: ParsedQuestion; previous?: MatchedStatement };
-type Feature = { weight: number; measure(input: FeatureInput): number | boolean };
+type Input = FeatureInput & { previous?: MatchedStatement };
 
-const BASE_SCORE = -6;
-const SHORT_QUESTION_WEIGHT = 3;
-const MIN_NAME_MATCH = 0.5;
+const TOTAL_ROW_PATTERN = /^(?:total|amount|balance)\b/i;
 const LEADING_PRONOUN_PATTERN = /^(?:\S+ ){0,3}(?:it|its|they|their|he|his|she|her|this|these)\b/i;
-// Values of the other types have a recognisable form, so their absence is strong evidence.
-const FREE_FORM_TYPES: (ValueType | null)[] = ["person", "name", "place", null];
 
-// The weights are those of a conditional logistic regression, rounded.
-const FEATURES: Record<string, Feature> = {
-  similarity: { weight: 6, measure: ({ similarity }) => similarity },
-  matchedWeight: {
-    weight: 1.4,
-    measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
-  },
-  ownCoverage: {
-    weight: 2.5,
-    measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
-  },
-  phraseOverlap: { weight: 1.8, measure: measurePhraseOverlap },
-  labelMatch: { weight: 0.6, measure: ({ labelMatches }) => Math.max(...labelMatches) },
-  savedDateMatch: { weight: 1.7, measure: ({ savedDateMatches }) => savedDateMatches.includes(1) },
-  heaviestMissingTerm: {
-    weight: -1.2,
-    measure: ({ question, memoryMatches }) =>
-      Math.max(
-        ...question.terms.map(({ weight }, index) => weight * (1 - (memoryMatches[index] ?? 0))),
-      ),
-  },
-  missingAskedNoun: { weight: -1.9, measure: measureMissingAskedNoun },
-  missingName: { weight: -2, measure: measureMissingName },
-  hasCertainValue: { weight: 1, measure: ({ values }) => values.isCertain },
-  lacksValue: {
-    weight: -1.8,
-    measure: ({ question, values }) => values.ranges.length === 0 && question.valueType !== null,
-  },
-  lacksFormattedValue: {
-    weight: -2,
-    measure: ({ question, values }) =>
-      values.ranges.length === 0 && !FREE_FORM_TYPES.includes(question.valueType),
-  },
-  isTotal: {
-    weight: 2.5,
-    measure: ({ question, text }) =>
-      question.valueType === "price" && /^(?:total|amount|balance)\b/i.test(text),
-  },
-  newInformation: { weight: 0.2, measure: (statement) => Math.log1p(countNewTokens(statement)) },
-  isQuestion: { weight: -1.3, measure: ({ text }) => text.endsWith("?") },
-  repliesToQuestion: {
-    weight: 2.7,
-    measure: ({ question, previous }) =>
-      previous?.text.endsWith("?") ? computeCoverage(question, previous.textMatches) : 0,
-  },
-  refersToPrevious: {
-    weight: 1.3,
-    measure: ({ question, previous, text }) =>
-      previous && LEADING_PRONOUN_PATTERN.test(text)
-        ? computeCoverage(question, previous.textMatches)
-        : 0,
-  },
+const FEATURES: Record<string, Feature<Input>> = {
+  // How well the statement and its surroundings match the question.
+  similarity: { weight: 4.4, measure: ({ similarity }) => similarity },
+  contextWeight: { weight: 3.2, measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches) },
+  ownCoverage: { weight: 1.6, measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches) },
+  sharedWordPairs: { weight: 0.3, measure: measureSharedWordPairs },
+  verbMatch: { weight: 1.5, measure: measureVerbMatch },
+  labelMatch: { weight: 0.9, measure: ({ labelMatches }) => Math.max(...labelMatches) },
+
+  // What the statement adds to the question.
+  newWords: { weight: 0.4, measure: ({ tokenMatches }) => Math.log1p(tokenMatches.filter((matches) => !matches.includes(1)).length) },
+  hasCertainValue: { weight: 2.1, measure: ({ values }) => values.isCertain },
+  valueProximity: { weight: 3.1, measure: (input) => Math.max(0, ...input.values.ranges.map((range) => measureProximity(input, range))) },
+  isTotal: { weight: 1.9, measure: ({ question, text }) => question.valueType === "price" && TOTAL_ROW_PATTERN.test(text) },
+
+  // How the statement continues the one before it.
+  isQuestion: { weight: -1.2, measure: ({ text }) => text.endsWith("?") },
+  repliesToQuestion: { weight: 2.3, measure: ({ question, previous }) => previous?.text.endsWith("?") ? computeCoverage(question, previous.textMatches) : 0 },
+  refersToPrevious: { weight: 1.5, measure: ({ question, previous, text }) => previous && LEADING_PRONOUN_PATTERN.test(text) ? computeCoverage(question, previous.textMatches) : 0 },
 };
 
-export function scoreStatements(
-  question: ParsedQuestion,
-  statements: MatchedStatement[],
-): ScoredStatement[] {
+export function scoreStatements(question: ParsedQuestion, statements: MatchedStatement[]): ScoredStatement[] {
   return statements.map((statement, index) => {
     const preceding = statements[index - 1];
     const previous = preceding?.chunk.memoryId === statement.chunk.memoryId ? preceding : undefined;
-    const input = { ...statement, question, previous };
-    const evidence = sumBy(
-      Object.values(FEATURES),
-      ({ weight, measure }) => weight * Number(measure(input)),
-    );
-    return { ...statement, score: BASE_SCORE + evidence };
+    return { ...statement, score: sumFeatures(FEATURES, { ...statement, question, previous }) };
   });
 }
 
-/** Counts the content words that do not merely repeat the question. */
-export function countNewTokens({ tokenMatches }: MatchedStatement): number {
-  return tokenMatches.filter((matches) => !matches.includes(1)).length;
+function measureSharedWordPairs({ question, analysis }: Input): number {
+  return Math.sqrt(intersection(listWordPairs(question.tokens), listWordPairs(analysis.tokens)).length);
 }
 
-function sumMatchedWeight({ terms }: ParsedQuestion, matches: TermMatches): number {
-  return sumBy(terms, ({ weight }, index) => weight * (matches[index] ?? 0));
-}
-
-function sumWeight({ terms }: ParsedQuestion): number {
-  return sumBy(terms, ({ weight }) => weight);
-}
-
-function computeCoverage(question: ParsedQuestion, matches: TermMatches): number {
-  return sumMatchedWeight(question, matches) / sumWeight(question);
-}
-
-/** The share of the question's adjacent term pairs that are also close together in the statement. */
-function measurePhraseOverlap({ question, tokenMatches }: FeatureInput): number {
-  const getMatch = (tokenIndex: number, termIndex: number): number =>
-    tokenMatches[tokenIndex]?.[termIndex] ?? 0;
-  const pairMatches = question.terms
-    .slice(1)
-    .map((_, termIndex) =>
-      Math.max(
-        0,
-        ...[...tokenMatches.keys()].flatMap((tokenIndex) =>
-          [-1, 1, 2].map(
-            (step) => getMatch(tokenIndex, termIndex) * getMatch(tokenIndex + step, termIndex + 1),
-          ),
-        ),
-      ),
-    );
-  return pairMatches.length > 0 ? mean(pairMatches) : 0;
-}
-
-function measureMissingAskedNoun({ question, contextMatches }: FeatureInput): number {
-  const match = contextMatches[question.terms.findIndex(({ isAsked }) => isAsked)] ?? 1;
-  return (1 - match ** 2) * computeBrevity(question);
-}
-
-function measureMissingName({ question, memoryMatches }: FeatureInput): number {
-  const isNameMissing = question.terms.some(
-    ({ isCapitalized, start }, index) =>
-      isCapitalized && start > 0 && (memoryMatches[index] ?? 0) < MIN_NAME_MATCH,
-  );
-  return isNameMissing ? computeBrevity(question) : 0;
-}
-
-/** 1 for a short question. In a longer one, the other terms can identify the answer by themselves. */
-function computeBrevity(question: ParsedQuestion): number {
-  return 1 / (1 + Math.max(0, sumWeight(question) - SHORT_QUESTION_WEIGHT));
+/** Lists adjacent tokens of which at least one is a content word. */
+function listWordPairs(tokens: Token[]): string[] {
+  return windowed(tokens, 2)
+    .filter((pair) => pair.some(({ isContent }) => isContent))
+    .map((pair) => pair.map(({ term }) => term).join(" "));
 }

@@ -3,7 +3,7 @@ import { maxBy, sumBy, uniq } from "es-toolkit";
 import type { TextRange } from "../../../../domain/textSection";
 import type { RetrievedChunk } from "../../chunks/retrieveChunks";
 import { containsRange } from "../../language/textRanges";
-import { countNewTokens, type ScoredStatement } from "./scoreStatements";
+import type { ScoredStatement } from "./scoreStatements";
 import { splitIntoSegments, type Segment } from "./splitIntoSegments";
 
 /** `start` and `end` are offsets in the memory's text. */
@@ -16,6 +16,7 @@ type Candidate = SelectedPassage & { utility: number };
 const CHARACTER_COST = 0.0003;
 const CERTAIN_VALUE_CHARACTER_COST = 0.002;
 const CUT_SENTENCE_COST = 0.05;
+const SCORE_TEMPERATURE = 1.3;
 
 /** Returns the run of segments in one chunk that has the highest utility and quotes from `best`. */
 export function selectPassage(
@@ -25,7 +26,7 @@ export function selectPassage(
 ): SelectedPassage {
   const segments = statements
     .filter((statement) => !isTitle(statement))
-    .flatMap((statement) => splitIntoSegments(statement, Math.exp(statement.score - best.score)));
+    .flatMap((statement) => splitIntoSegments(statement, Math.exp((statement.score - best.score) / SCORE_TEMPERATURE)));
   const candidates = uniq(statements.map(({ chunk }) => chunk))
     .flatMap((chunk) => listCandidates(chunk, segments, maxLength, getCharacterCost(best)))
     .filter((candidate) => candidate.statements.includes(best));
@@ -45,7 +46,7 @@ function isTitle({ start, end }: ScoredStatement): boolean {
 
 /** A found value needs no surroundings. A heading that repeats the question needs all that fit. */
 function getCharacterCost(best: ScoredStatement): number {
-  if (countNewTokens(best) === 0) return 0;
+  if (best.tokenMatches.every((matches) => matches.includes(1))) return 0;
   return best.values.isCertain ? CERTAIN_VALUE_CHARACTER_COST : CHARACTER_COST;
 }
 

@@ -4,6 +4,7 @@ import type { TextRange } from "../../../../domain/textSection";
 import { splitLongRange } from "../../language/splitIntoStatements";
 import { getContentTokens } from "../../language/textAnalyzer";
 import { findMatchRanges, overlapsRange, shiftRange } from "../../language/textRanges";
+import { measureProximity } from "./measureProximity";
 import type { ScoredStatement } from "./scoreStatements";
 
 /** A statement, or a clause of a long one, with the probability that it holds the answer. */
@@ -11,9 +12,7 @@ export type Segment = TextRange & { statement: ScoredStatement; probability: num
 
 const MAX_UNDIVIDED_LENGTH = 100;
 const CLAUSE_PATTERN = /\S.*?(?:[,;:](?=\s)|$)/gs;
-// Distance, in characters, at which a matched word's contribution to proximity falls to 1/e.
-const PROXIMITY_DECAY_LENGTH = 40;
-const BASE_WORD_WEIGHT = 0.5;
+const BASE_WORD_WEIGHT = 0.1;
 const VALUE_WORD_SCALE = 5;
 
 /** Divides `probability` among the segments of `statement`. Offsets are in the memory's text. */
@@ -29,19 +28,6 @@ export function splitIntoSegments(statement: ScoredStatement, probability: numbe
     statement,
     probability: (probability * weight) / totalWeight,
   }));
-}
-
-/** How near a range of `statement.text` is to the words that match the question. */
-export function measureProximity(
-  { analysis, tokenMatches }: ScoredStatement,
-  range: TextRange,
-): number {
-  return sumBy(getContentTokens(analysis), (token, index) => {
-    const distance = Math.max(range.start - token.end, token.start - range.end, 0);
-    return (
-      Math.max(0, ...(tokenMatches[index] ?? [])) * Math.exp(-distance / PROXIMITY_DECAY_LENGTH)
-    );
-  });
 }
 
 /** The answer is most likely a value of the asked type near the question's words. */
