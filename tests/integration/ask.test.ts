@@ -52,17 +52,27 @@ describe("an answer", () => {
       { text: "Dear parents", pageIndex: 0 },
       { text: TRIP_NOTE, pageIndex: 1 },
     ]);
-    const spans = [{ start: 0, end: 12, startSec: 60 }, { start: 13, end: 41, startSec: 75 }];
-    const voice = await saveMemory("voice", [{ text: "Hello again. The plumber comes on Monday.", startSec: 60, spans }]);
+    const spans = [
+      { start: 0, end: 12, startSec: 60 },
+      { start: 13, end: 41, startSec: 75 },
+    ];
+    const voice = await saveMemory("voice", [
+      { text: "Hello again. The plumber comes on Monday.", startSec: 60, spans },
+    ]);
 
-    const question = await askQuestion(client, "How much is the school trip and when does the plumber come?");
+    const question = await askQuestion(
+      client,
+      "How much is the school trip and when does the plumber come?",
+    );
 
     expect(question.answer).toBe(`${TRIP_NOTE} [1]\n\nThe plumber comes on Monday. [2]`);
     expect(question.sources).toMatchObject([
       { memoryId: scan.id, start: 14, pageIndex: 1, startSec: null },
       { memoryId: voice.id, start: 13, pageIndex: null, startSec: 75 },
     ]);
-    const chunks = await Promise.all(question.sourceChunkIds.map((id) => readDocument(COLLECTIONS.chunks, id)));
+    const chunks = await Promise.all(
+      question.sourceChunkIds.map((id) => readDocument(COLLECTIONS.chunks, id)),
+    );
     expect(chunks.map((chunk) => chunk?.memoryId)).toEqual([scan.id, voice.id]);
   });
 
@@ -71,7 +81,9 @@ describe("an answer", () => {
     await saveNote("The water bill is £84.20.\nThe water bill is due on 14 March.");
     const first = await askQuestion(client, "How much is the water bill?");
 
-    const second = await askQuestion(client, "And when is it due?", { previousQuestionId: first.id });
+    const second = await askQuestion(client, "And when is it due?", {
+      previousQuestionId: first.id,
+    });
     const third = await askQuestion(client, "How much was it?", { previousQuestionId: second.id });
 
     expect(second.answer).toBe("The water bill is due on 14 March. [1]");
@@ -82,14 +94,19 @@ describe("an answer", () => {
     await (await createOwner()).saveNote(TRIP_NOTE);
     const { client } = await createOwner();
 
-    expect(await askQuestion(client, TRIP_QUESTION)).toMatchObject({ status: "no_sources", sources: [] });
+    expect(await askQuestion(client, TRIP_QUESTION)).toMatchObject({
+      status: "no_sources",
+      sources: [],
+    });
   });
 
   it("ignores another user's question as the previous one", async () => {
     const otherQuestion = await askQuestion((await createOwner()).client, TRIP_QUESTION);
     const { client } = await createOwner();
 
-    const { id } = await askQuestion(client, "When is it?", { previousQuestionId: otherQuestion.id });
+    const { id } = await askQuestion(client, "When is it?", {
+      previousQuestionId: otherQuestion.id,
+    });
 
     expect(JSON.stringify(await readDocument(COLLECTIONS.questions, id))).not.toContain("trip");
   });
@@ -98,16 +115,22 @@ describe("an answer", () => {
     const { client, saveNote } = await createOwner();
     const tripNote = await saveNote(TRIP_NOTE);
     await saveNote("The plumber comes on Monday");
-    const { id } = await askQuestion(client, "How much is the school trip and when does the plumber come?");
+    const { id } = await askQuestion(
+      client,
+      "How much is the school trip and when does the plumber come?",
+    );
 
     await deleteMemory(tripNote);
 
-    const answer = "This came from a memory that you deleted. [1]\n\nThe plumber comes on Monday [2]";
-    await expect.poll(() => readDocument(COLLECTIONS.questions, id)).toMatchObject({
-      answer,
-      emphasisRanges: [{ start: answer.indexOf("Monday"), end: answer.indexOf(" [2]") }],
-      sources: [{ quote: "", isDeleted: true }, { isDeleted: false }],
-    });
+    const answer =
+      "This came from a memory that you deleted. [1]\n\nThe plumber comes on Monday [2]";
+    await expect
+      .poll(() => readDocument(COLLECTIONS.questions, id))
+      .toMatchObject({
+        answer,
+        emphasisRanges: [{ start: answer.indexOf("Monday"), end: answer.indexOf(" [2]") }],
+        sources: [{ quote: "", isDeleted: true }, { isDeleted: false }],
+      });
   });
 });
 
@@ -122,10 +145,15 @@ describe("a used questionId", () => {
   it.each(["another user's question", "a tombstone"])("does not replace %s", async (kind) => {
     const { client } = await createOwner();
     const id = randomUUID();
-    const document = kind === "a tombstone" ? { id, userId: client.user.uid, deletedAt: 1 } : { id, userId: "other", deletedAt: null };
+    const document =
+      kind === "a tombstone"
+        ? { id, userId: client.user.uid, deletedAt: 1 }
+        : { id, userId: "other", deletedAt: null };
     await firestore.collection(COLLECTIONS.questions).doc(id).set(document);
 
-    await expect(askQuestion(client, TRIP_QUESTION, { questionId: id })).rejects.toMatchObject({ code: "functions/failed-precondition" });
+    await expect(askQuestion(client, TRIP_QUESTION, { questionId: id })).rejects.toMatchObject({
+      code: "functions/failed-precondition",
+    });
 
     expect(await readDocument(COLLECTIONS.questions, id)).toEqual(document);
   });
@@ -138,7 +166,10 @@ describe("a refusal", () => {
   ])("explains an %s question", async (_, text, userMessage) => {
     const { client } = await createOwner();
 
-    await expect(askQuestion(client, text)).rejects.toMatchObject({ code: "functions/invalid-argument", details: { userMessage } });
+    await expect(askQuestion(client, text)).rejects.toMatchObject({
+      code: "functions/invalid-argument",
+      details: { userMessage },
+    });
   });
 
   it("names the rate limit", async () => {
@@ -146,14 +177,19 @@ describe("a refusal", () => {
     const userId = randomUUID();
     const ask = () =>
       answerQuestion({ firestore, getSettings: () => settings }, userId, {
-        questionId: randomUUID(), text: TRIP_QUESTION, previousQuestionId: null, timeZone: "UTC",
+        questionId: randomUUID(),
+        text: TRIP_QUESTION,
+        previousQuestionId: null,
+        timeZone: "UTC",
       });
     await ask();
     await ask();
 
     await expect(ask()).rejects.toMatchObject({
       code: "resource-exhausted",
-      details: { userMessage: "You can ask up to 2 questions a minute. Wait a moment and try again." },
+      details: {
+        userMessage: "You can ask up to 2 questions a minute. Wait a moment and try again.",
+      },
     });
   });
 
@@ -161,6 +197,8 @@ describe("a refusal", () => {
     const client = createEmulatorClient();
     onTestFinished(() => client.close());
 
-    await expect(askQuestion(client, TRIP_QUESTION)).rejects.toMatchObject({ code: "functions/unauthenticated" });
+    await expect(askQuestion(client, TRIP_QUESTION)).rejects.toMatchObject({
+      code: "functions/unauthenticated",
+    });
   });
 });

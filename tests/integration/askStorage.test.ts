@@ -24,7 +24,13 @@ const { firestore } = functionServices;
 const TRIP_NOTE = "The school trip costs 40 on Friday";
 
 function storePages(memory: Memory, pages: string[]) {
-  const sections = pages.map((text, pageIndex) => ({ text, pageIndex, startSec: null, isUnclear: false, spans: [] }));
+  const sections = pages.map((text, pageIndex) => ({
+    text,
+    pageIndex,
+    startSec: null,
+    isUnclear: false,
+    spans: [],
+  }));
   return replaceMemoryChunks(firestore, memory, buildMemoryText(sections));
 }
 
@@ -43,17 +49,40 @@ async function readChunks(memory: Memory) {
 }
 
 async function retrieveMemoryIds(userId: string, question: string) {
-  const chunks = await retrieveChunks(firestore, userId, await embedQuestion(await loadEmbeddingModels(), question));
+  const chunks = await retrieveChunks(
+    firestore,
+    userId,
+    await embedQuestion(await loadEmbeddingModels(), question),
+  );
   return chunks.map(({ memoryId }) => memoryId);
 }
 
 function buildQuestion(memory: Memory, fields: Partial<StoredQuestion> = {}): StoredQuestion {
   return {
-    id: randomUUID(), userId: memory.userId, createdAt: 1, updatedAt: 1, deletedAt: null,
-    text: "How much?", resolvedText: "How much?", status: "answered", answer: `${TRIP_NOTE} [1]`,
-    emphasisRanges: [], sourceChunkIds: ["chunk-1"],
-    sources: [{ memoryId: memory.id, start: 0, quote: TRIP_NOTE, pageIndex: 0, startSec: null, isDeleted: false }],
-    memoryIds: [memory.id], isVerbatim: true, ...fields,
+    id: randomUUID(),
+    userId: memory.userId,
+    createdAt: 1,
+    updatedAt: 1,
+    deletedAt: null,
+    text: "How much?",
+    resolvedText: "How much?",
+    status: "answered",
+    answer: `${TRIP_NOTE} [1]`,
+    emphasisRanges: [],
+    sourceChunkIds: ["chunk-1"],
+    sources: [
+      {
+        memoryId: memory.id,
+        start: 0,
+        quote: TRIP_NOTE,
+        pageIndex: 0,
+        startSec: null,
+        isDeleted: false,
+      },
+    ],
+    memoryIds: [memory.id],
+    isVerbatim: true,
+    ...fields,
   };
 }
 
@@ -102,14 +131,23 @@ describe("retrieveChunks", () => {
   it.each([
     { status: "processing", chunkCount: 3 },
     { status: "failed", chunkCount: 30 },
-  ] as const)("fills every result despite $chunkCount nearer chunks of a $status memory", async ({ status, chunkCount }) => {
-    const ready = await storeMemory({}, range(10).map(() => TRIP_NOTE));
-    await storeMemory({ userId: ready.userId, status }, range(chunkCount).map(() => "School trip"));
+  ] as const)(
+    "fills every result despite $chunkCount nearer chunks of a $status memory",
+    async ({ status, chunkCount }) => {
+      const ready = await storeMemory(
+        {},
+        range(10).map(() => TRIP_NOTE),
+      );
+      await storeMemory(
+        { userId: ready.userId, status },
+        range(chunkCount).map(() => "School trip"),
+      );
 
-    const memoryIds = await retrieveMemoryIds(ready.userId, "School trip");
+      const memoryIds = await retrieveMemoryIds(ready.userId, "School trip");
 
-    expect(memoryIds).toEqual(Array(MAX_RETRIEVED_CHUNK_COUNT).fill(ready.id));
-  });
+      expect(memoryIds).toEqual(Array(MAX_RETRIEVED_CHUNK_COUNT).fill(ready.id));
+    },
+  );
 
   it("skips the chunks that remain of a deleted memory", async () => {
     const memory = await storeMemory({}, [TRIP_NOTE]);
@@ -135,7 +173,11 @@ describe("a deletion", () => {
     const cited = await storeMemory({}, []);
     const { userId } = cited;
     const uncited = await storeMemory({ userId }, []);
-    const question = buildQuestion(cited, { answer: "It costs 40, less than the zoo. [1]", memoryIds: [cited.id, uncited.id], isVerbatim: false });
+    const question = buildQuestion(cited, {
+      answer: "It costs 40, less than the zoo. [1]",
+      memoryIds: [cited.id, uncited.id],
+      isVerbatim: false,
+    });
     await saveQuestion(firestore, question);
 
     await redactMemoryFromAnswers(firestore, userId, uncited.id);

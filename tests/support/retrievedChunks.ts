@@ -27,7 +27,10 @@ export async function retrieveInMemory(question: string, inputs: MemoryInput[]) 
       ...chunkFields.map((fields, chunkIndex) => ({
         ...fields,
         id: `${memory.id}-chunk-${chunkIndex}`,
-        similarity: vectors[chunkIndex]!.reduce((sum, value, dimension) => sum + value * queryVector[dimension]!, 0),
+        similarity: vectors[chunkIndex]!.reduce(
+          (sum, value, dimension) => sum + value * queryVector[dimension]!,
+          0,
+        ),
         memoryTitle: getMemoryTitle(memory),
         memoryCreatedAt: memory.createdAt,
       })),

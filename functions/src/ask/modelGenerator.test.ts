@@ -25,7 +25,12 @@ function respondWithContent(content: string): Responder {
 }
 
 function respondWithSentences(sentences: object[], sourcesDisagree = false) {
-  return respondWithContent(JSON.stringify({ sentences: sentences.map((fields) => ({ ...SENTENCE, ...fields })), sourcesDisagree }));
+  return respondWithContent(
+    JSON.stringify({
+      sentences: sentences.map((fields) => ({ ...SENTENCE, ...fields })),
+      sourcesDisagree,
+    }),
+  );
 }
 
 async function answerWithServer(respond: Responder, { notes = [NOTE], timeoutMs = 60_000 } = {}) {
@@ -37,8 +42,14 @@ async function answerWithServer(respond: Responder, { notes = [NOTE], timeoutMs 
   onTestFinished(() => server.close().closeAllConnections());
   await once(server, "listening");
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
-  const chunks = (await retrieveInMemory(QUESTION, notes)).sort((first, second) => first.memoryCreatedAt - second.memoryCreatedAt);
-  const { claims, isVerbatim } = await generateClaims(models, { question: QUESTION, chunks }, { baseUrl, modelName: "local", timeoutMs });
+  const chunks = (await retrieveInMemory(QUESTION, notes)).sort(
+    (first, second) => first.memoryCreatedAt - second.memoryCreatedAt,
+  );
+  const { claims, isVerbatim } = await generateClaims(
+    models,
+    { question: QUESTION, chunks },
+    { baseUrl, modelName: "local", timeoutMs },
+  );
   return { ...formatAnswer(claims, "UTC"), isVerbatim, requests };
 }
 
@@ -61,7 +72,9 @@ it("sends saved text only as JSON data in the user message", async () => {
     { role: "system", content: expect.not.stringContaining("school") },
     { role: "user", content: JSON.stringify(data) },
   ];
-  expect(requests).toMatchObject([{ url: "/v1/chat/completions", body: { model: "local", messages } }]);
+  expect(requests).toMatchObject([
+    { url: "/v1/chat/completions", body: { model: "local", messages } },
+  ]);
 });
 
 it("returns no_sources when the model finds no answer", async () => {
@@ -75,9 +88,13 @@ it("sends no request when no chunk is retrieved", async () => {
 it("puts the newest of disagreeing sources first and dates both", async () => {
   const respond = respondWithSentences([{}, { text: "It is now 45.", source: 2 }], true);
 
-  const { answer } = await answerWithServer(respond, { notes: [NOTE, "The school trip is now 45"] });
+  const { answer } = await answerWithServer(respond, {
+    notes: [NOTE, "The school trip is now 45"],
+  });
 
-  expect(answer).toBe("Saved 2 Jan 2026: It is now 45. [1]\n\nSaved 1 Jan 2026: You need to pay 40. [2]");
+  expect(answer).toBe(
+    "Saved 2 Jan 2026: It is now 45. [1]\n\nSaved 1 Jan 2026: You need to pay 40. [2]",
+  );
 });
 
 it.each<[string, Responder]>([
@@ -90,7 +107,10 @@ it.each<[string, Responder]>([
   ["a reply that is not JSON", respondWithContent("It costs 40 [1]")],
   ["an HTTP error", (response) => response.writeHead(500).end()],
 ])("gives the default answer after %s", async (_, respond) => {
-  expect(await answerWithServer(respond)).toMatchObject({ answer: `${NOTE} [1]`, isVerbatim: true });
+  expect(await answerWithServer(respond)).toMatchObject({
+    answer: `${NOTE} [1]`,
+    isVerbatim: true,
+  });
 });
 
 it("gives the default answer after a timeout", async () => {

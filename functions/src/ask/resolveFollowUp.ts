@@ -64,5 +64,9 @@ function replaceSubject(
   const replaced =
     previousName && /^\p{Lu}\S*$/u.test(newSubject) ? [previousName] : previousSubject;
   const before = previousText.slice(0, replaced[0]?.start);
-  return before + newSubject.replace(/^(?:the|my|our) |['’]s$/gi, "") + previousText.slice(replaced.at(-1)?.end);
+  return (
+    before +
+    newSubject.replace(/^(?:the|my|our) |['’]s$/gi, "") +
+    previousText.slice(replaced.at(-1)?.end)
+  );
 }

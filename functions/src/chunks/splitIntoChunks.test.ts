@@ -14,13 +14,24 @@ const textArbitrary = fc
     fc.oneof(
       fc.lorem({ mode: "sentences", maxCount: 6 }),
       fc.string({ unit: "binary" }),
-      fc.constantFrom(" ", "\n", "\r\n", "\n\n", "x".repeat(1_200), "😀".repeat(300), " ".repeat(1_200), "constructor"),
+      fc.constantFrom(
+        " ",
+        "\n",
+        "\r\n",
+        "\n\n",
+        "x".repeat(1_200),
+        "😀".repeat(300),
+        " ".repeat(1_200),
+        "constructor",
+      ),
     ),
     { maxLength: 12 },
   )
   .map((parts) => parts.join(""));
 
-function checkChunks(assertChunks: (text: string, chunks: ReturnType<typeof splitIntoChunks>) => void) {
+function checkChunks(
+  assertChunks: (text: string, chunks: ReturnType<typeof splitIntoChunks>) => void,
+) {
   const property = fc.property(textArbitrary, fc.boolean(), (text, hasWrappedLines) =>
     assertChunks(text, splitIntoChunks(buildNoteText(text), hasWrappedLines, analyzeText)),
   );

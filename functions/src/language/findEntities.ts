@@ -7,6 +7,8 @@ import type { Thesaurus } from "./thesaurus";
 
 // wink-nlp and chrono find values written in prose. The patterns add the forms of notes and forms.
 const CLOCK_TIME_PATTERN = /\b\d{1,2}(?:[.:]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b/gi;
+const SPOKEN_TIME_PATTERN =
+  /\b(?:half|quarter|five|ten|twenty)(?:[ -]five)? past \w+|\bquarter to \w+|\b\w+ o['’]clock|\bhalf (?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)\b/gi;
 const WEEKDAYS_PATTERN = /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|wed)s\b/gi;
 const YEAR_PATTERN = /(?<![\d-] ?)\b(?:1\d|20)\d\ds?\b(?! ?\d)/g;
 const PRICE_PATTERN = /\p{Sc} ?\d+(?:[.,]\d+)*/gu;
@@ -15,24 +17,40 @@ const FREQUENCY_PATTERN =
 const ABBREVIATED_LENGTH_PATTERN = /\b\d+ ?(?:sec|min|hr|wk|yr|[kcm]?m|mile)s?\b/gi;
 const PHONE_NUMBER_PATTERN = /\+?\(?\d(?:[ ()-]{0,2}\d){8,14}/g;
 
+// Most finders exclude dates, and parsing them is the slowest step.
+const dateCache = new WeakMap<AnalyzedText, TextRange[]>();
+
 export function findEntities({ entities }: AnalyzedText, ...types: string[]): TextRange[] {
   return entities.filter(({ type }) => types.includes(type));
 }
 
 export function findTimes(analysis: AnalyzedText): TextRange[] {
-  const spokenTimes = findEntities(analysis, "TIME").filter((range) =>
+  const namedTimes = findEntities(analysis, "TIME").filter((range) =>
     /\W|noon|midnight/.test(sliceRange(analysis.text, range)),
   );
-  return [...spokenTimes, ...findMatchRanges(analysis.text, CLOCK_TIME_PATTERN)];
+  return [
+    ...namedTimes,
+    ...findMatchRanges(analysis.text, SPOKEN_TIME_PATTERN),
+    ...findMatchRanges(analysis.text, CLOCK_TIME_PATTERN),
+  ];
 }
 
 export function findDates(analysis: AnalyzedText): TextRange[] {
+  const dates = dateCache.get(analysis) ?? parseDates(analysis);
+  dateCache.set(analysis, dates);
+  return dates;
+}
+
+function parseDates(analysis: AnalyzedText): TextRange[] {
   const { text } = analysis;
   const calendarDates = dateParser
     .parse(text)
     .filter(({ start }) => start.isCertain("month") || start.isCertain("weekday"))
     .filter((result) => ![...result.tags()].some((tag) => /relativeDate|\/now$/.test(tag)))
-    .map((result) => ({ start: result.index + (/^on /i.test(result.text) ? "on ".length : 0), end: result.index + result.text.length }));
+    .map((result) => ({
+      start: result.index + (/^on /i.test(result.text) ? "on ".length : 0),
+      end: result.index + result.text.length,
+    }));
   return [
     ...findEntities(analysis, "DATE").filter((range) => /\D/.test(sliceRange(text, range))),
     ...findMatchRanges(text, WEEKDAYS_PATTERN),
@@ -83,13 +101,24 @@ export function findNumbers(analysis: AnalyzedText): TextRange[] {
 }
 
 export function findNames(thesaurus: Thesaurus, analysis: AnalyzedText): Token[] {
-  const names = analysis.tokens.filter(
-    (token) =>
-      token.partOfSpeech === "PROPN" &&
-      token.isCapitalized &&
-      (token.start > 0 || isPersonWord(thesaurus, token) || /^\w+['’]s /.test(analysis.text)) &&
-      analysis.text[token.end] !== ":",
-  );
+  const { text, tokens } = analysis;
+  const names = tokens.filter((token) => {
+    const isLabel = text[token.end] === ":";
+    if (
+      token.partOfSpeech !== "PROPN" ||
+      !token.isCapitalized ||
+      isLabel ||
+      /^i\b/.test(token.word)
+    )
+      return false;
+    // A capital at the start of a statement or in upper-case text is no evidence.
+    const isTitleCase = token.start > 0 && /\p{Ll}/u.test(sliceRange(text, token));
+    return (
+      isTitleCase ||
+      thesaurus.lookUpWord(token.lemma).isProperName ||
+      isPersonWord(thesaurus, token)
+    );
+  });
   return excludeRanges(names, findDates(analysis));
 }
 

@@ -7,7 +7,9 @@ import { sliceRange } from "./textRanges";
 const analyzeText = await loadTextAnalyzer();
 
 function splitText(text: string, hasWrappedLines: boolean) {
-  return splitIntoStatements(text, hasWrappedLines, analyzeText).map((range) => sliceRange(text, range));
+  return splitIntoStatements(text, hasWrappedLines, analyzeText).map((range) =>
+    sliceRange(text, range),
+  );
 }
 
 it.each([
@@ -30,7 +32,10 @@ it("joins the wrapped lines of a page and keeps its heading and rows apart", () 
 });
 
 it("keeps each line of a note apart", () => {
-  const lines = ["the stopcock is behind the kickboard by the sink", "fuse box at the top of the steps"];
+  const lines = [
+    "the stopcock is behind the kickboard by the sink",
+    "fuse box at the top of the steps",
+  ];
 
   expect(splitText(lines.join("\n"), false)).toEqual(lines);
 });

@@ -46,9 +46,10 @@ function splitIntoSentences(
 
 /** wink-nlp reads the full stop of "at 8:30 am. We" as part of the time. */
 function splitAfterTimes(text: string, sentence: TextRange): TextRange[] {
-  return findMatchRanges(sliceRange(text, sentence), /\S.*?(?:\d ?[ap]\.?m\.(?=\s+\p{Lu})|$)/gsu).map(
-    (range) => shiftRange(range, sentence.start),
-  );
+  return findMatchRanges(
+    sliceRange(text, sentence),
+    /\S.*?(?:\d ?[ap]\.?m\.(?=\s+\p{Lu})|$)/gsu,
+  ).map((range) => shiftRange(range, sentence.start));
 }
 
 function isWrapped(text: string, paragraph: TextRange, nextLine: TextRange): boolean {

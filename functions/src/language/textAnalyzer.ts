@@ -87,6 +87,7 @@ function normalizePunctuation(text: string): string {
     .replace(/\s/g, " ")
     .replaceAll("’", "'")
     .replaceAll("–", "-")
+    .replace(/\b(what|when|where|who)s\b/gi, "$1 ")
     .replace(/(?<=\d)\.(?=\d\d ?[ap]m\b)/gi, ":");
 }
 

@@ -1,14 +1,18 @@
 import { once } from "es-toolkit";
 import { stem } from "porter2";
-import { lru } from "tiny-lru";
 
+import { createLruMemo } from "./createLruMemo";
 import { loadWordNet, type Synset, type WordClass, type WordNet } from "./wordNet";
 
 export type ThesaurusEntry = {
   /** False for most names, abbreviations and misspellings. */
   isKnown: boolean;
+  /** True if the main sense is one particular person or place. */
+  isProperName: boolean;
   /** Stems of related words, each with a strength between 0 and 1. */
   relatedTerms: Map<string, number>;
+  /** Stems of words for a more general thing or for the whole: "dog" for "beagle". */
+  broaderTerms: Set<string>;
   /** For each frequent noun sense, most frequent first: its words and those of all its hypernyms. */
   categories: Set<string>[];
 };
@@ -17,28 +21,23 @@ export type Thesaurus = { lookUpWord(lemma: string): ThesaurusEntry };
 
 const WORD_CLASSES: WordClass[] = ["n", "v", "a"];
 const MAX_SENSE_COUNT = 3;
+const MAIN_SENSE_DEPTH = 3;
 const SENSE_DECAY = 0.85;
 const SYNONYM_STRENGTH = 0.8;
 const DERIVATION_STRENGTH = 0.7;
-const GENERALIZATION_STRENGTH = 0.6;
 const DEFINITION_STRENGTH = 0.4;
 const MAX_CACHED_ENTRY_COUNT = 5_000;
 
 // Pointer symbols, as wninput(5WN) defines them.
-const HYPERNYM_POINTERS = ["@", "@i"];
+const INSTANCE_POINTER = "@i";
+const HYPERNYM_POINTERS = ["@", INSTANCE_POINTER];
 const GENERALIZATION_POINTERS = [...HYPERNYM_POINTERS, "#p", "*"];
 const DERIVATION_POINTERS = ["+", "=", "\\", "&"];
 
 export const loadThesaurus = once(async (): Promise<Thesaurus> => {
   const wordNet = await loadWordNet();
-  const cache = lru<ThesaurusEntry>(MAX_CACHED_ENTRY_COUNT);
-  return {
-    lookUpWord(lemma) {
-      const entry = cache.get(lemma) ?? buildEntry(wordNet, lemma);
-      cache.set(lemma, entry);
-      return entry;
-    },
-  };
+  const memoizeEntry = createLruMemo<ThesaurusEntry>(MAX_CACHED_ENTRY_COUNT);
+  return { lookUpWord: (lemma) => memoizeEntry(lemma, () => buildEntry(wordNet, lemma)) };
 });
 
 function buildEntry(wordNet: WordNet, lemma: string): ThesaurusEntry {
@@ -55,22 +54,43 @@ function buildEntry(wordNet: WordNet, lemma: string): ThesaurusEntry {
       }
     }
   }
-  const categories = findSenses("n").map((synset) => new Set(listCategories(wordNet, synset)));
-  return { isKnown: relatedTerms.size > 0, relatedTerms, categories };
+  const categories = findSenses("n").map(
+    (synset) =>
+      new Set([...synset.words, ...listWords(wordNet, [synset], HYPERNYM_POINTERS, Infinity)]),
+  );
+  const mainSenses = findSenses("n").slice(0, 1);
+  const broaderWords = [
+    ...listWords(wordNet, WORD_CLASSES.flatMap(findSenses), GENERALIZATION_POINTERS, 1),
+    ...listWords(wordNet, mainSenses, HYPERNYM_POINTERS, MAIN_SENSE_DEPTH),
+  ];
+  return {
+    isKnown: relatedTerms.size > 0,
+    isProperName: listWords(wordNet, mainSenses, [INSTANCE_POINTER], 1).length > 0,
+    relatedTerms,
+    broaderTerms: new Set(broaderWords.map(stem)),
+    categories,
+  };
 }
 
 function listRelations(wordNet: WordNet, synset: Synset): [words: string[], strength: number][] {
-  const listWords = (symbols: string[]): string[] =>
-    wordNet.followPointers(synset, symbols).flatMap(({ words }) => words);
   return [
     [synset.words, SYNONYM_STRENGTH],
-    [listWords(DERIVATION_POINTERS), DERIVATION_STRENGTH],
-    [listWords(GENERALIZATION_POINTERS), GENERALIZATION_STRENGTH],
+    [listWords(wordNet, [synset], DERIVATION_POINTERS, 1), DERIVATION_STRENGTH],
     [synset.definition.toLowerCase().match(/[a-z]{3,}/g) ?? [], DEFINITION_STRENGTH],
   ];
 }
 
-function listCategories(wordNet: WordNet, synset: Synset): string[] {
-  const hypernyms = wordNet.followPointers(synset, HYPERNYM_POINTERS);
-  return [...synset.words, ...hypernyms.flatMap((hypernym) => listCategories(wordNet, hypernym))];
+/** Lists the words that are one to `maxDepth` pointers away from `synsets`. */
+function listWords(
+  wordNet: WordNet,
+  synsets: Synset[],
+  symbols: string[],
+  maxDepth: number,
+): string[] {
+  if (maxDepth === 0 || synsets.length === 0) return [];
+  const targets = synsets.flatMap((synset) => wordNet.followPointers(synset, symbols));
+  return [
+    ...targets.flatMap(({ words }) => words),
+    ...listWords(wordNet, targets, symbols, maxDepth - 1),
+  ];
 }

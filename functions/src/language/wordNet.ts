@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 
+import { createLruMemo } from "./createLruMemo";
+
 // Reads WordNet's database files (format: wndb(5WN)) from memory. The npm clients read the disk
 // asynchronously for each look-up, and one answer needs thousands of look-ups.
 
@@ -22,15 +24,22 @@ export type WordNet = {
 
 type Database = { indexLines: Map<string, string>; data: string };
 
+const MAX_CACHED_SYNSET_COUNT = 5_000;
+
 export async function loadWordNet(): Promise<WordNet> {
   const databases = new Map([
     ["n", await readDatabase("noun")],
     ["v", await readDatabase("verb")],
     ["a", await readDatabase("adj")],
   ]);
+  // General synsets, which have hundreds of pointers, lie above most words.
+  const memoizeSynset = createLruMemo<Synset>(MAX_CACHED_SYNSET_COUNT);
   const readSynsets = (wordClass: string, offsets: number[]): Synset[] => {
     const data = databases.get(wordClass)?.data;
-    return data ? offsets.map((offset) => parseSynset(data, offset)) : [];
+    if (!data) return [];
+    return offsets.map((offset) =>
+      memoizeSynset(`${wordClass}${offset}`, () => parseSynset(data, offset)),
+    );
   };
   return {
     findSynsets(lemma, wordClass, maxCount) {

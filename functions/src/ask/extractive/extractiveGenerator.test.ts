@@ -24,10 +24,18 @@ describe("the emphasised value", () => {
   it.each([
     ["How much is the school trip?", "The school trip costs 40 on Friday", "40"],
     ["When is the school trip?", "The school trip costs 40 on Friday", "Friday"],
-    ["What does the skip cost?", "Skip hire is two hundred and ten pounds", "two hundred and ten pounds"],
+    [
+      "What does the skip cost?",
+      "Skip hire is two hundred and ten pounds",
+      "two hundred and ten pounds",
+    ],
     ["What time is the dentist?", "Dentist Tues 12 May 3.50pm, Mr Lowe", "3.50pm"],
     ["How long do I roast the leeks?", "Roast the leeks at 200 for 25 minutes", "25 minutes"],
-    ["Where’s the spare key?", "The spare key is under the blue flowerpot", "under the blue flowerpot"],
+    [
+      "Where’s the spare key?",
+      "The spare key is under the blue flowerpot",
+      "under the blue flowerpot",
+    ],
     ["Who approved claim LX-4471?", "Claim LX-4471 was approved by Nia Okoro", "Nia Okoro"],
     ["What's the plumber's phone number?", "Plumber is Joe, 07700 900123", "07700 900123"],
     ["What's the Wi-Fi password?", "wifi password: otter-kettle", "otter-kettle"],
@@ -41,7 +49,11 @@ describe("the emphasised value", () => {
   it("is the total of a bill", async () => {
     const body = "Fresh water    £96.10\nSewerage    £118.35\nTotal due    £214.45";
 
-    const result = await answer("How much was the water bill?", { kind: "scan", title: "Water bill", body });
+    const result = await answer("How much was the water bill?", {
+      kind: "scan",
+      title: "Water bill",
+      body,
+    });
 
     expect(result.emphasized).toEqual(["£214.45"]);
   });
@@ -67,13 +79,17 @@ describe("the quoted passage", () => {
   it("is a marked part of a sentence that exceeds 300 characters", async () => {
     const aside = "and we talked about this and that for a while, ".repeat(4);
 
-    const result = await answer("How much is the deposit?", `So I rang them, ${aside}the deposit is £250, ${aside}and that was all.`);
+    const result = await answer(
+      "How much is the deposit?",
+      `So I rang them, ${aside}the deposit is £250, ${aside}and that was all.`,
+    );
 
     expect(result.answer).toMatch(/^….*the deposit is £250.*… \[1\]$/);
   });
 
   it("includes the reply to a question in a transcript", async () => {
-    const body = "Thanks for coming. What should she practise at home? Long division, mainly. See you in May.";
+    const body =
+      "Thanks for coming. What should she practise at home? Long division, mainly. See you in May.";
 
     const result = await answer("What should she practise at home?", { kind: "meeting", body });
 
@@ -81,7 +97,10 @@ describe("the quoted passage", () => {
   });
 
   it("is the file name of a memory without text", async () => {
-    const result = await answer("boiler warranty", { kind: "document", fileName: "boiler_warranty.pdf" });
+    const result = await answer("boiler warranty", {
+      kind: "document",
+      fileName: "boiler_warranty.pdf",
+    });
 
     expect(result).toMatchObject({ answer: "boiler warranty [1]", sources: [{ quote: "" }] });
   });
@@ -94,16 +113,31 @@ describe("the quoted passage", () => {
 
   it("is an exact range of any saved text", async () => {
     const fragment = fc.oneof(
-      fc.constantFrom("The rent is £1,175", "rent", "due 3 May", ". ", ", ", "\n", "\t", " ", "12", "-\n"),
+      fc.constantFrom(
+        "The rent is £1,175",
+        "rent",
+        "due 3 May",
+        ". ",
+        ", ",
+        "\n",
+        "\t",
+        " ",
+        "12",
+        "-\n",
+      ),
       fc.string({ unit: "grapheme", maxLength: 5 }),
     );
-    const property = fc.asyncProperty(fc.array(fragment, { minLength: 5, maxLength: 30 }), async (fragments) => {
-      const body = fragments.join("");
+    const property = fc.asyncProperty(
+      fc.array(fragment, { minLength: 5, maxLength: 30 }),
+      async (fragments) => {
+        const body = fragments.join("");
 
-      const { sources } = await answer("How much is the rent?", { kind: "scan", body });
+        const { sources } = await answer("How much is the rent?", { kind: "scan", body });
 
-      for (const { start, quote } of sources) expect(body.slice(start, start + quote.length)).toBe(quote);
-    });
+        for (const { start, quote } of sources)
+          expect(body.slice(start, start + quote.length)).toBe(quote);
+      },
+    );
     await fc.assert(property, { seed: 1, numRuns: 30 });
   });
 });
@@ -115,13 +149,22 @@ describe("a retrieved chunk that lacks the fact", () => {
     ["How much were the flights?", "Flights to Lisbon leave on 29 July"],
     ["When is Carl's swimming lesson?", "Ana's swimming lesson is on Monday at 4pm"],
   ])("gives no_sources for %j", async (question, note) => {
-    expect(await answer(question, note)).toMatchObject({ retrievedCount: 1, status: "no_sources", answer: null, sources: [] });
+    expect(await answer(question, note)).toMatchObject({
+      retrievedCount: 1,
+      status: "no_sources",
+      answer: null,
+      sources: [],
+    });
   });
 });
 
 describe("several sources", () => {
   it("leads with the newest and dates both when they disagree", async () => {
-    const result = await answer("When is the boiler service?", "Boiler service booked for 28 April", "boiler now 14 May");
+    const result = await answer(
+      "When is the boiler service?",
+      "Boiler service booked for 28 April",
+      "boiler now 14 May",
+    );
 
     expect(result.answer).toBe(
       "Saved 2 Jan 2026: boiler now 14 May [1]\n\nSaved 1 Jan 2026: Boiler service booked for 28 April [2]",
@@ -136,7 +179,11 @@ describe("several sources", () => {
   });
 
   it("does not treat a change for someone else as a disagreement", async () => {
-    const result = await answer("When is Ana's dentist appointment?", "Ana dentist 3 May", "Ben's dentist moved to 9 May");
+    const result = await answer(
+      "When is Ana's dentist appointment?",
+      "Ana dentist 3 May",
+      "Ben's dentist moved to 9 May",
+    );
 
     expect(result.memoryIds).toEqual(["memory-1"]);
   });
@@ -145,13 +192,23 @@ describe("several sources", () => {
     ["How much is the water bill and when is the gas bill due?", ["£84.20", "2 April"]],
     ["How much are the water and gas bills?", ["£84.20", "£61"]],
   ])("cites one for each part of %j", async (question, expectedValues) => {
-    const result = await answer(question, "Water bill is £84.20, due 14 March", "Gas bill is £61, due 2 April");
+    const result = await answer(
+      question,
+      "Water bill is £84.20, due 14 March",
+      "Gas bill is £61, due 2 April",
+    );
 
-    expect(result).toMatchObject({ emphasized: expectedValues, memoryIds: ["memory-1", "memory-2"] });
+    expect(result).toMatchObject({
+      emphasized: expectedValues,
+      memoryIds: ["memory-1", "memory-2"],
+    });
   });
 
   it("quotes a passage once when it answers both parts", async () => {
-    const result = await answer("When is the school trip and how much is it?", "The school trip costs 40 on Friday");
+    const result = await answer(
+      "When is the school trip and how much is it?",
+      "The school trip costs 40 on Friday",
+    );
 
     expect(result).toMatchObject({ emphasized: ["40", "Friday"], memoryIds: ["memory-1"] });
   });

@@ -13,8 +13,8 @@ import { scoreStatements, type ScoredStatement } from "./scoreStatements";
 import { selectPassage } from "./selectPassage";
 import { splitIntoQuestions, splitIntoSubjects } from "./splitQuestion";
 
-// With ellipses, separators and dates, the answer to one question stays near 300 characters.
-const MAX_PASSAGE_LENGTH = 294;
+// With ellipses, separators and dates, the answer to one question stays within 300 characters.
+const MAX_PASSAGE_LENGTH = 297;
 const MAX_NEWER_PASSAGE_LENGTH = 150;
 const MAX_OLDER_PASSAGE_LENGTH = 100;
 

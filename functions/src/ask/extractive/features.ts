@@ -28,3 +28,8 @@ export function measureVerbMatch({ question, ownMatches, contextMatches }: Featu
   );
   return Math.max(...verbMatches) * computeCoverage(question, contextMatches);
 }
+
+/** Grows with the number of content words that do not merely repeat the question. */
+export function measureNewWords({ tokenMatches }: FeatureInput): number {
+  return Math.log1p(tokenMatches.filter((matches) => !matches.includes(1)).length);
+}

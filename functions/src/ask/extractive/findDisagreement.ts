@@ -1,7 +1,7 @@
-import { maxBy, orderBy } from "es-toolkit";
+import { intersection, orderBy, sumBy } from "es-toolkit";
 
 import { findNames } from "../../language/findEntities";
-import { sliceRange } from "../../language/textRanges";
+import { excludeRanges, sliceRange } from "../../language/textRanges";
 import type { Thesaurus } from "../../language/thesaurus";
 import { isAnswer } from "./isAnswer";
 import type { TermMatches } from "./matchTerms";
@@ -9,9 +9,10 @@ import type { ParsedQuestion, QuestionTerm } from "./parseQuestion";
 import type { ScoredStatement } from "./scoreStatements";
 
 const MAX_SCORE_GAP = 2;
+const MIN_REPEATED_SHARE = 0.55;
 const MIN_MATCH_STRENGTH = 0.65;
 const CHANGE_PATTERN =
-  /\b(?:now|instead|chang(?:e[ds]|ing)|mov(?:e[ds]|ing)|re(?:book|schedul|arrang)ed|postponed|(?:in|de)creas(?:e[ds]?|ing)|ris(?:es?|ing)|(?:go\w*|went|put\w*) (?:\w+ ){0,3}up|(?:down|back|forward) to)\b/i;
+  /\b(?:now|new|instead|chang(?:e[ds]|ing)|mov(?:e[ds]|ing)|re(?:book|schedul|arrang)ed|postponed|(?:in|de)creas(?:e[ds]?|ing)|ris(?:es?|ing)|(?:go\w*|went|put\w*) (?:\w+ ){0,3}up|(?:down|back|forward) to)\b/i;
 
 /** Returns the newest statement of another memory that gives a different value from `best`. */
 export function findDisagreement(
@@ -63,8 +64,8 @@ function answersEqually(
 }
 
 /**
- * A later note such as "swimming moves to Thursdays" repeats little of the question. It must repeat
- * the most specific common word, and must not be about someone else.
+ * A later note such as "swimming moves to Thursdays" repeats only part of the question. It may omit
+ * the person's name, but must then name nobody else.
  */
 function announcesChange(
   thesaurus: Thesaurus,
@@ -72,21 +73,36 @@ function announcesChange(
   best: ScoredStatement,
   other: ScoredStatement,
 ): boolean {
-  if (other.chunk.memoryCreatedAt < best.chunk.memoryCreatedAt || !CHANGE_PATTERN.test(other.text))
-    return false;
-  const bestTerms = listMatchedTerms(question, best.contextMatches);
+  const isNewer = other.chunk.memoryCreatedAt > best.chunk.memoryCreatedAt;
+  if (!isNewer || !CHANGE_PATTERN.test(other.text)) return false;
+  const bestTerms = listMatchedTerms(question, best.contextMatches).filter(
+    ({ isImpliedByValue }) => !isImpliedByValue,
+  );
+  if (hasOtherName(thesaurus, best, other)) {
+    return computeSharedWeight(bestTerms, listMatchedTerms(question, other.textMatches)) === 1;
+  }
   const otherTerms = listMatchedTerms(question, other.contextMatches);
-  if (bestTerms.length > 0 && bestTerms.every((term) => otherTerms.includes(term))) return true;
-  const keyTerm = maxBy(
-    bestTerms.filter(({ isCapitalized, isImpliedByValue }) => !isCapitalized && !isImpliedByValue),
-    ({ weight }) => weight,
-  );
-  const bestText = `${best.chunk.memoryTitle} ${best.chunk.text}`.toLowerCase();
+  const topicTerms = bestTerms.filter(({ isCapitalized }) => !isCapitalized);
   return (
-    keyTerm !== undefined &&
-    listMatchedTerms(question, other.textMatches).includes(keyTerm) &&
-    findNames(thesaurus, other.analysis).every(({ word }) => bestText.includes(word))
+    computeSharedWeight(topicTerms.length > 0 ? topicTerms : bestTerms, otherTerms) >=
+    MIN_REPEATED_SHARE
   );
+}
+
+function hasOtherName(
+  thesaurus: Thesaurus,
+  best: ScoredStatement,
+  other: ScoredStatement,
+): boolean {
+  const bestText = `${best.chunk.memoryTitle} ${best.chunk.text}`.toLowerCase();
+  const names = excludeRanges(findNames(thesaurus, other.analysis), other.values.ranges);
+  return names.some(({ word }) => !bestText.includes(word));
+}
+
+/** The share of the weight of `terms` that is also in `otherTerms`; 0 if `terms` is empty. */
+function computeSharedWeight(terms: QuestionTerm[], otherTerms: QuestionTerm[]): number {
+  const sumWeights = (list: QuestionTerm[]): number => sumBy(list, ({ weight }) => weight);
+  return sumWeights(intersection(terms, otherTerms)) / (sumWeights(terms) || 1);
 }
 
 function listMatchedTerms({ terms }: ParsedQuestion, matches: TermMatches): QuestionTerm[] {

@@ -31,26 +31,30 @@ const IDENTIFIER_PATTERN = /(?<![\w/-])(?=[\w/-]*\d)[\w/-]{3,}/g;
 const PLACE_PREPOSITION_PATTERN =
   /\b(?:in|at|on|under|behind|beside|near|inside|above|below|by|next to|top of)(?: the| an?| my| our)?\b/gi;
 const LABELLED_VALUE_PATTERN =
-  /^(?<separator> ?[:=] ?| - | (?:is|are)(?: now)? | (?=\S*\d))(?<value>\S+?(?: \S+?){0,3}?)(?=[,;.!]?$|[,;] )/;
+  /^(?<separator> ?[:=] ?| - | is(?: now)? | (?=\S*\d))(?<value>\S+?(?: \S+?){0,3}?)(?=[,;.!]?$|[,;] )/;
+const RELATIVE_TIME_PATTERN = /\b(?:in|within|after|before|ago|every|each|since|until)\b/i;
 const YEAR_LENGTH = 4;
 
 const CANDIDATE_FINDERS: Record<ValueType, CandidateFinder> = {
-  price: (analysis) => ({
-    certain: findPrices(analysis),
-    possible: findNumbers(analysis).filter(
-      (number) => includeUnit(analysis, number).end === number.end,
-    ),
-  }),
-  quantity: (analysis) => ({
-    certain: [
-      ...findPrices(analysis),
-      ...findNumbers(analysis).map((number) => includeUnit(analysis, number)),
-    ],
-  }),
+  price: (analysis, thesaurus) => {
+    const currencyWords = findMembers(analysis, thesaurus, "monetary_unit");
+    const spokenPrices = findMeasures(analysis).filter(({ end }) =>
+      currencyWords.some((word) => word.end === end),
+    );
+    return {
+      certain: [...findPrices(analysis), ...spokenPrices],
+      possible: findNumbers(analysis).filter((number) => !findUnit(analysis, number)),
+    };
+  },
+  quantity: (analysis) => ({ certain: [...findPrices(analysis), ...findMeasures(analysis)] }),
+  count: (analysis) => ({ certain: excludeRanges(findMeasures(analysis), findPrices(analysis)) }),
   duration: (analysis) => ({ certain: findDurations(analysis) }),
   date: (analysis) => ({
     certain: [...findDates(analysis), ...findTimes(analysis)],
-    possible: [...findEntities(analysis, "ORDINAL"), ...findDurations(analysis)],
+    possible: [
+      ...findEntities(analysis, "ORDINAL"),
+      ...(RELATIVE_TIME_PATTERN.test(analysis.text) ? findDurations(analysis) : []),
+    ],
   }),
   time: (analysis) => ({
     certain: findTimes(analysis),
@@ -63,6 +67,7 @@ const CANDIDATE_FINDERS: Record<ValueType, CandidateFinder> = {
       ...findPrices(analysis),
       ...findEntities(analysis, "ORDINAL"),
     ]),
+    // Digits spoken one by one.
     possible: findNumbers(analysis).filter(({ start, end }) =>
       /\w+\W\w+\W\w/.test(analysis.text.slice(start, end)),
     ),
@@ -153,8 +158,17 @@ function findPlacePhrases({ text, tokens }: AnalyzedText): TextRange[] {
   });
 }
 
-function includeUnit({ tokens }: AnalyzedText, number: TextRange): TextRange {
+/** Finds numbers, each with its unit if it has one. */
+function findMeasures(analysis: AnalyzedText): TextRange[] {
+  return findNumbers(analysis).map((number) => ({
+    start: number.start,
+    end: (findUnit(analysis, number) ?? number).end,
+  }));
+}
+
+function findUnit({ tokens }: AnalyzedText, number: TextRange): TextRange | null {
   const next = tokens.find(({ start }) => start >= number.end);
-  const isUnit = next?.isContent && (next.start === number.end || next.partOfSpeech === "NOUN");
-  return isUnit ? { start: number.start, end: next.end } : number;
+  return next?.isContent && (next.start === number.end || next.partOfSpeech === "NOUN")
+    ? next
+    : null;
 }

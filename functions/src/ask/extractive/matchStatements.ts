@@ -138,13 +138,15 @@ function decayMatches(source: AnalyzedStatement, target: TextRange): TermMatches
   return source.textMatches.map((match) => match * Math.exp(-decayExponent));
 }
 
-/** A day or year in the question matches only together with the month. */
-function matchSavedDate({ terms }: ParsedQuestion, createdAt: number): TermMatches {
+/** Matches "in March" or "on 3 March 2026", but not "the March bill", which is saved later. */
+function matchSavedDate({ tokens, terms }: ParsedQuestion, createdAt: number): TermMatches {
   const dateWords = new Date(createdAt)
     .toLocaleDateString("en-GB", { dateStyle: "long", timeZone: "UTC" })
     .toLowerCase()
     .split(" ");
   const [, month] = dateWords;
-  const isMonthAsked = terms.some(({ word }) => word === month);
+  const isMonthAsked = tokens.some(
+    ({ word }, index) => word === month && /^(?:in|on|\d)/.test(tokens[index - 1]?.word ?? ""),
+  );
   return terms.map(({ word }) => Number(isMonthAsked && dateWords.includes(word)));
 }

@@ -10,6 +10,7 @@ export type TermMatches = number[];
 
 const MISSPELLING_STRENGTH = 0.9;
 const PREFIX_STRENGTH = 0.7;
+const NARROWER_WORD_STRENGTH = 0.6;
 const MIN_MISSPELLING_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MIN_ABBREVIATION_LENGTH = 3;
@@ -29,7 +30,8 @@ export function createTokenMatcher(
     const matches = terms.map(
       (term) =>
         matchSpelling(models, term, token) ||
-        matchMeaning(models, term, token) * (retrievedTerms.has(term.term) ? REDUNDANT_RELATION_SCALE : 1),
+        matchMeaning(models, term, token) *
+          (retrievedTerms.has(term.term) ? REDUNDANT_RELATION_SCALE : 1),
     );
     // A token stands for one word of the question.
     const bestMatch = Math.max(...matches);
@@ -51,9 +53,11 @@ function matchSpelling(models: LanguageModels, term: QuestionTerm, token: Token)
 }
 
 function matchMeaning(models: LanguageModels, term: QuestionTerm, token: Token): number {
+  const { relatedTerms, broaderTerms } = models.lookUpWord(token.lemma);
   const strength = Math.max(
     ...term.thesaurusKeys.map((key) => models.lookUpWord(key).relatedTerms.get(token.term) ?? 0),
-    models.lookUpWord(token.lemma).relatedTerms.get(term.term) ?? 0,
+    relatedTerms.get(term.term) ?? 0,
+    broaderTerms.has(term.term) ? NARROWER_WORD_STRENGTH : 0,
   );
   if (strength === 0) return 0;
   return strength * Math.min(1, models.getWordRarity(token.lemma) / SPECIFIC_WORD_RARITY);
@@ -64,7 +68,8 @@ function isMisspelling(models: LanguageModels, first: Token, second: Token): boo
   return (
     length >= MIN_MISSPELLING_LENGTH &&
     first.word[0] === second.word[0] &&
-    distance(first.word, second.word) <= (length >= MIN_TWO_EDIT_LENGTH || isAnagram(first.word, second.word) ? 2 : 1) &&
+    distance(first.word, second.word) <=
+      (length >= MIN_TWO_EDIT_LENGTH || isAnagram(first.word, second.word) ? 2 : 1) &&
     [first, second].some(({ lemma }) => !models.lookUpWord(lemma).isKnown)
   );
 }

@@ -1,4 +1,4 @@
-import { dropWhile, takeWhile, uniqBy } from "es-toolkit";
+import { dropWhile, takeRightWhile, takeWhile, uniqBy } from "es-toolkit";
 
 import type { LanguageModels } from "../../language/languageModels";
 import { isNoun, type Token } from "../../language/textAnalyzer";
@@ -7,6 +7,7 @@ import { excludeRanges, findMatchRanges } from "../../language/textRanges";
 export type ValueType =
   | "price"
   | "quantity"
+  | "count"
   | "duration"
   | "date"
   | "time"
@@ -44,14 +45,15 @@ const QUESTION_PHRASES: [ValueType, RegExp][] = [
   ["price", /\bhow much(?= (?:is|are|was|were)\b|['’]s|.*\b(?:cost|charge|pay|owe|spend)\b)/gi],
   ["price", /\bwhat(?= (?:do|does|did|will|would)\b.*\b(?:cost|charge|pay)\b)/gi],
   ["duration", /\bhow (?:long|often|soon)\b/gi],
-  [
-    "quantity",
-    /\bhow (?:much|many)\b|\bhow (?=(?:far|old|big|tall|high|wide|deep|heavy|fast)\b)/gi,
-  ],
+  ["quantity", /\bhow much\b|\bhow (?=(?:far|old|big|tall|high|wide|deep|heavy|fast)\b)/gi],
+  ["count", /\bhow many\b/gi],
   ["time", /\bwhat time\b/gi],
-  ["date", /(?:^|, )(?:\w+ )?when\b|\bwhen\W*$|\b(?:what|which) (?:day|date|month|year)\b/gi],
-  ["person", /(?:^|, )(?:\w+ )?who(?:m|se)?\b|\bwhom?\W*$/gi],
-  ["place", /(?:^|, )(?:\w+ )?where\b|\bwhere\W*$/gi],
+  [
+    "date",
+    /(?:^|, )(?:\w+ )?whens?\b(?!.*, wh)|\bwhen\W*$|\b(?:what|which) (?:day|date|month|year)\b/gi,
+  ],
+  ["person", /(?:^|, )(?:\w+ )?who(?:m|se?)?\b|\bwhom?\W*$/gi],
+  ["place", /(?:^|, )(?:\w+ )?wheres?\b|\bwhere\W*$/gi],
 ];
 
 /** Nouns that name a type of value and nothing else. */
@@ -70,10 +72,21 @@ const IDENTIFIER_NOUNS = new Set(["password", "pin", "reference", "ref"]);
 /** WordNet categories, by which "rent" asks for a price and "temperature" for a quantity. */
 const NOUN_CATEGORIES: [ValueType, string[]][] = [
   ["price", ["cost", "fund", "charge", "income"]],
-  ["quantity", ["magnitude", "magnitude_relation", "physical_property"]],
+  ["quantity", ["magnitude", "magnitude_relation", "physical_property", "dose"]],
 ];
-const REQUEST_PATTERN = /^(?:(?:can|could) you )?(?:please )?(?:(?:tell|remind|show) me|do you (?:know|remember)),? /i;
-const FRAMING_LEMMAS = new Set(["be", "do", "have", "need", "say", "mention", "kind", "type", "sort"]);
+const REQUEST_PATTERN =
+  /^(?:(?:can|could) you )?(?:please )?(?:(?:tell|remind|show) me|do you (?:know|remember)),? /i;
+const FRAMING_LEMMAS = new Set([
+  "be",
+  "do",
+  "have",
+  "need",
+  "say",
+  "mention",
+  "kind",
+  "type",
+  "sort",
+]);
 
 export function parseQuestion(models: LanguageModels, question: string): ParsedQuestion {
   // A request becomes a clause boundary of the same length, so that offsets stay valid.
@@ -85,11 +98,11 @@ export function parseQuestion(models: LanguageModels, question: string): ParsedQ
   const askedNoun = !phrase || phrase.type === "person" ? findAskedNoun(tokens) : null;
   const valueType = phrase?.type ?? (askedNoun && getNounValueType(models, askedNoun));
   const termTokens = excludeRanges(tokens, phrase ? [phrase] : []).filter(isTerm);
-  const askedToken = askedNoun && (findQualifier(tokens, askedNoun) ?? askedNoun);
+  const askedTokens = askedNoun ? findAskedTokens(tokens, askedNoun) : [];
   const terms = termTokens.map((token, index): QuestionTerm => {
     return {
       ...token,
-      isAsked: token === askedToken,
+      isAsked: askedTokens.includes(token),
       weight: models.getWordRarity(token.lemma),
       thesaurusKeys: [
         token.lemma,
@@ -114,8 +127,11 @@ function findAskedNoun(tokens: Token[]): Token | null {
   if (pronounIndex === -1 && !tokens[0]?.isContent) return null;
   const remainder = dropWhile(
     tokens.slice(pronounIndex + 1),
-    (token) => !isTerm(token) && (!["AUX", "VERB"].includes(token.partOfSpeech) || token.lemma === "be"),
+    (token) =>
+      !isTerm(token) && (!["AUX", "VERB"].includes(token.partOfSpeech) || token.lemma === "be"),
   );
+  const lastWord = takeWhile(remainder, isTerm).at(-1);
+  if (lastWord && isNoun(lastWord) && TYPE_NOUNS.has(lastWord.lemma)) return lastWord;
   const phrase = takeWhile(
     remainder,
     ({ isContent, partOfSpeech, word }, index) =>
@@ -135,9 +151,9 @@ function findAskedNoun(tokens: Token[]): Token | null {
   return head && (isNoun(head) || head.partOfSpeech === "VERB") ? head : null;
 }
 
-function findQualifier(tokens: Token[], askedNoun: Token): Token | null {
-  const previous = tokens[tokens.indexOf(askedNoun) - 1];
-  return TYPE_NOUNS.has(askedNoun.lemma) && previous?.isContent ? previous : null;
+function findAskedTokens(tokens: Token[], askedNoun: Token): Token[] {
+  const qualifiers = takeRightWhile(tokens.slice(0, tokens.indexOf(askedNoun)), isTerm);
+  return TYPE_NOUNS.has(askedNoun.lemma) && qualifiers.length > 0 ? qualifiers : [askedNoun];
 }
 
 function isClauseEnd(token: Token | undefined): boolean {

@@ -1,7 +1,15 @@
 import { intersection, windowed } from "es-toolkit";
 
 import type { Token } from "../../language/textAnalyzer";
-import { computeCoverage, measureVerbMatch, sumFeatures, sumMatchedWeight, type Feature, type FeatureInput } from "./features";
+import {
+  computeCoverage,
+  measureNewWords,
+  measureVerbMatch,
+  sumFeatures,
+  sumMatchedWeight,
+  type Feature,
+  type FeatureInput,
+} from "./features";
 import type { MatchedStatement } from "./matchStatements";
 import { measureProximity } from "./measureProximity";
 import type { ParsedQuestion } from "./parseQuestion";
@@ -16,26 +24,52 @@ const LEADING_PRONOUN_PATTERN = /^(?:\S+ ){0,3}(?:it|its|they|their|he|his|she|h
 
 const FEATURES: Record<string, Feature<Input>> = {
   // How well the statement and its surroundings match the question.
-  similarity: { weight: 4.4, measure: ({ similarity }) => similarity },
-  contextWeight: { weight: 3.2, measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches) },
-  ownCoverage: { weight: 1.6, measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches) },
-  sharedWordPairs: { weight: 0.3, measure: measureSharedWordPairs },
-  verbMatch: { weight: 1.5, measure: measureVerbMatch },
-  labelMatch: { weight: 0.9, measure: ({ labelMatches }) => Math.max(...labelMatches) },
+  similarity: { weight: 6.2, measure: ({ similarity }) => similarity },
+  contextWeight: {
+    weight: 2.7,
+    measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
+  },
+  ownCoverage: {
+    weight: 1.6,
+    measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
+  },
+  sharedWordPairs: { weight: 0.4, measure: measureSharedWordPairs },
+  verbMatch: { weight: 1.2, measure: measureVerbMatch },
+  labelMatch: { weight: 1.1, measure: ({ labelMatches }) => Math.max(...labelMatches) },
 
   // What the statement adds to the question.
-  newWords: { weight: 0.4, measure: ({ tokenMatches }) => Math.log1p(tokenMatches.filter((matches) => !matches.includes(1)).length) },
+  newWords: { weight: 0.4, measure: measureNewWords },
   hasCertainValue: { weight: 2.1, measure: ({ values }) => values.isCertain },
-  valueProximity: { weight: 3.1, measure: (input) => Math.max(0, ...input.values.ranges.map((range) => measureProximity(input, range))) },
-  isTotal: { weight: 1.9, measure: ({ question, text }) => question.valueType === "price" && TOTAL_ROW_PATTERN.test(text) },
+  valueProximity: {
+    weight: 3.2,
+    measure: (input) =>
+      Math.max(0, ...input.values.ranges.map((range) => measureProximity(input, range))),
+  },
+  isTotal: {
+    weight: 2,
+    measure: ({ question, text }) => question.valueType === "price" && TOTAL_ROW_PATTERN.test(text),
+  },
 
   // How the statement continues the one before it.
-  isQuestion: { weight: -1.2, measure: ({ text }) => text.endsWith("?") },
-  repliesToQuestion: { weight: 2.3, measure: ({ question, previous }) => previous?.text.endsWith("?") ? computeCoverage(question, previous.textMatches) : 0 },
-  refersToPrevious: { weight: 1.5, measure: ({ question, previous, text }) => previous && LEADING_PRONOUN_PATTERN.test(text) ? computeCoverage(question, previous.textMatches) : 0 },
+  isQuestion: { weight: -1.7, measure: ({ text }) => text.endsWith("?") },
+  repliesToQuestion: {
+    weight: 1.8,
+    measure: ({ question, previous }) =>
+      previous?.text.endsWith("?") ? computeCoverage(question, previous.textMatches) : 0,
+  },
+  refersToPrevious: {
+    weight: 0.6,
+    measure: ({ question, previous, text }) =>
+      previous && LEADING_PRONOUN_PATTERN.test(text)
+        ? computeCoverage(question, previous.textMatches)
+        : 0,
+  },
 };
 
-export function scoreStatements(question: ParsedQuestion, statements: MatchedStatement[]): ScoredStatement[] {
+export function scoreStatements(
+  question: ParsedQuestion,
+  statements: MatchedStatement[],
+): ScoredStatement[] {
   return statements.map((statement, index) => {
     const preceding = statements[index - 1];
     const previous = preceding?.chunk.memoryId === statement.chunk.memoryId ? preceding : undefined;
@@ -44,7 +78,9 @@ export function scoreStatements(question: ParsedQuestion, statements: MatchedSta
 }
 
 function measureSharedWordPairs({ question, analysis }: Input): number {
-  return Math.sqrt(intersection(listWordPairs(question.tokens), listWordPairs(analysis.tokens)).length);
+  return Math.sqrt(
+    intersection(listWordPairs(question.tokens), listWordPairs(analysis.tokens)).length,
+  );
 }
 
 /** Lists adjacent tokens of which at least one is a content word. */

@@ -13,9 +13,10 @@ type Candidate = SelectedPassage & { utility: number };
 
 // A passage's utility is the probability that it holds the answer, relative to the best
 // statement's, less these costs.
-const CHARACTER_COST = 0.0003;
-const CERTAIN_VALUE_CHARACTER_COST = 0.002;
-const CUT_SENTENCE_COST = 0.05;
+const CHARACTER_COST = 0.0002;
+const CERTAIN_VALUE_CHARACTER_COST = 0.003;
+const CUT_SENTENCE_COST = 0.02;
+// Above 1 because an answer often continues into the statements beside the best one.
 const SCORE_TEMPERATURE = 1.3;
 
 /** Returns the run of segments in one chunk that has the highest utility and quotes from `best`. */
@@ -26,7 +27,9 @@ export function selectPassage(
 ): SelectedPassage {
   const segments = statements
     .filter((statement) => !isTitle(statement))
-    .flatMap((statement) => splitIntoSegments(statement, Math.exp((statement.score - best.score) / SCORE_TEMPERATURE)));
+    .flatMap((statement) =>
+      splitIntoSegments(statement, Math.exp((statement.score - best.score) / SCORE_TEMPERATURE)),
+    );
   const candidates = uniq(statements.map(({ chunk }) => chunk))
     .flatMap((chunk) => listCandidates(chunk, segments, maxLength, getCharacterCost(best)))
     .filter((candidate) => candidate.statements.includes(best));
@@ -63,7 +66,9 @@ function listCandidates(
       segment.statement.chunk.memoryId === chunk.memoryId && containsRange(chunkRange, segment),
   );
   return chunkSegments.flatMap(({ start }, firstIndex) => {
-    const reachable = chunkSegments.slice(firstIndex).filter(({ end }) => end - start <= maxLength);
+    const reachable = chunkSegments
+      .slice(firstIndex)
+      .filter(({ end }, separatorCount) => end - start + separatorCount <= maxLength);
     return reachable.map(({ end }, lastIndex) => {
       const run = reachable.slice(0, lastIndex + 1);
       const statements = uniq(run.map(({ statement }) => statement));

@@ -2,9 +2,9 @@ import type { LanguageModels } from "../../language/languageModels";
 import { resolveFollowUp } from "../resolveFollowUp";
 
 const SECOND_QUESTION_PATTERN =
-  /^(?<first>.*?\w.*?)(?:,? and|\?(?: and)?) (?<second>(?:what|which|when|where|who|why|how)\b.*)$/is;
+  /^(?<first>.*?\b(?:wh\w+|how)\b.*?)(?:,? and|\?(?: and)?) (?<second>(?:what|which|when|where|who|why|how)\b.*)$/is;
 const TWO_SUBJECTS_PATTERN =
-  /^(?<opening>(?:wh\w+|how)(?: \w+)?(?:['’]s| is| are| was| were| do| did)) (?<first>[^,]+?) and (?<second>.+)$/is;
+  /^(?<opening>(?:wh\w+|how)(?: \w+)?(?:['’]s| is| are| was| were| do| did)(?:[^,]*? (?:for|of)(?!.* and .* (?:for|of) )(?= .* and ))?) (?<first>[^,]+?) and (?<second>.+)$/is;
 const DETERMINER_PATTERN = /^(?:the|an?|my|our|his|her|their) /i;
 
 /** Splits "When is the trip and how much is it?". Returns null for a single question. */
