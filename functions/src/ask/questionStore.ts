@@ -3,6 +3,7 @@ import { FieldValue, type DocumentSnapshot, type Firestore } from "firebase-admi
 import { COLLECTIONS } from "../../../domain/collections";
 import { createRefusal } from "../callable";
 import { CITABLE_FIELDS, isCitableMemory } from "../chunks/retrieveChunks";
+import { getMemoryReference } from "../memoryDocuments";
 import { storedQuestionSchema, type StoredQuestion } from "./storedQuestion";
 
 /** Returns null if the question is missing, deleted or another user's. */
@@ -32,7 +33,7 @@ export function saveQuestion(
 
     const [deletedAccount, ...memories] = await transaction.getAll(
       firestore.collection(COLLECTIONS.deletedAccounts).doc(userId),
-      ...memoryIds.map((memoryId) => firestore.collection(COLLECTIONS.memories).doc(memoryId)),
+      ...memoryIds.map((memoryId) => getMemoryReference(firestore, memoryId)),
       { fieldMask: CITABLE_FIELDS },
     );
     if (existing.exists || deletedAccount?.exists) {

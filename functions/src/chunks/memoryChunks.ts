@@ -1,6 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 
-import { chunk as splitIntoBatches, groupBy, isEqual } from "es-toolkit";
+import { chunk as splitIntoBatches, groupBy, isEqual, sortBy } from "es-toolkit";
 import { FieldValue, type Firestore, type Query, type WriteBatch } from "firebase-admin/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
@@ -37,12 +37,15 @@ export async function replaceMemoryChunks(
   const { docs } = await queryChunks(firestore, memory.id)
     .select(...Object.keys(chunkSchema.shape))
     .get();
-  const unusedDocuments = groupBy(docs, (document): string => document.get("contentHash"));
+  const unusedDocuments = groupBy(
+    sortBy(docs, [(document) => document.get("startOffset")]),
+    (document): string => document.get("contentHash"),
+  );
 
   const newChunks: Chunk[] = [];
   const movedChunks: Chunk[] = [];
   for (const fields of await buildChunkFields(memory, memoryText)) {
-    const document = unusedDocuments[fields.contentHash]?.pop();
+    const document = unusedDocuments[fields.contentHash]?.shift();
     const chunk = { ...fields, id: document?.id ?? randomUUID() };
     if (!document) newChunks.push(chunk);
     else if (!isEqual(document.data(), chunk)) movedChunks.push(chunk);

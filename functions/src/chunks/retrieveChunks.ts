@@ -4,6 +4,7 @@ import type { DocumentSnapshot, Firestore, Query } from "firebase-admin/firestor
 import { COLLECTIONS } from "../../../domain/collections";
 import { MAX_RETRIEVED_CHUNK_COUNT, MIN_COSINE_SIMILARITY } from "../../../domain/limits";
 import { memorySchema } from "../../../domain/memory";
+import { getMemoryReference } from "../memoryDocuments";
 import { chunkSchema, type Chunk } from "./chunk";
 import { EMBEDDING_VERSION, getMemoryTitle } from "./embedding";
 
@@ -98,7 +99,7 @@ async function joinCitableMemories(
   if (chunkDocuments.length === 0) return [];
   const memoryIds = uniq(chunkDocuments.map((document): string => document.get("memoryId")));
   const memories = await firestore.getAll(
-    ...memoryIds.map((id) => firestore.collection(COLLECTIONS.memories).doc(id)),
+    ...memoryIds.map((id) => getMemoryReference(firestore, id)),
     { fieldMask: [...CITABLE_FIELDS, ...Object.keys(sourceMemorySchema.shape)] },
   );
   return chunkDocuments.flatMap((document) => {

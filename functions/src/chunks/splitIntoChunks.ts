@@ -11,6 +11,8 @@ const LONG_TEXT_LENGTH = 100_000;
 const FOCUS_LENGTH = 120;
 const LONG_TEXT_FOCUS_LENGTH = 600;
 const MAX_OVERLAP_LENGTH = 300;
+// Answering is quadratic in the number of statements, and a column of digits has hundreds.
+const MAX_STATEMENT_COUNT = 60;
 
 /** No chunk crosses a section, so a correction to one section leaves the others' chunks equal. */
 export function splitIntoChunks(
@@ -46,9 +48,17 @@ function buildChunkContent(
     startSec: getStartSec(start),
     pageIndex: section.pageIndex,
     focus: shiftRange(focus, -start),
-    statements: statements.map((statement) => ({
+    statements: limitStatementCount(statements).map((statement) => ({
       ...shiftRange(statement, -start),
       startSec: getStartSec(statement.start),
     })),
   };
+}
+
+function limitStatementCount(statements: TextRange[]): TextRange[] {
+  if (statements.length <= MAX_STATEMENT_COUNT) return statements;
+  return mergeRanges(
+    statements,
+    ({ start, end }) => end - start < MAX_CHUNK_LENGTH / MAX_STATEMENT_COUNT,
+  );
 }

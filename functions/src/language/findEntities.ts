@@ -111,10 +111,12 @@ export function findNames(thesaurus: Thesaurus, analysis: AnalyzedText): Token[]
       /^i\b/.test(token.word)
     )
       return false;
+    const isPossessive = /^['’]s\b/.test(text.slice(token.end));
     // A capital at the start of a statement or in upper-case text is no evidence.
     const isTitleCase = token.start > 0 && /\p{Ll}/u.test(sliceRange(text, token));
     return (
       isTitleCase ||
+      isPossessive ||
       thesaurus.lookUpWord(token.lemma).isProperName ||
       isPersonWord(thesaurus, token)
     );

@@ -30,14 +30,10 @@ function answerAllParts(models: LanguageModels, { question, chunks }: AnswerRequ
 
   // "And" can also join the words of one subject. It joins two if each has its own value.
   const subjectAnswers = splitIntoSubjects(question)?.map(answer) ?? [];
-  const valueClaims = subjectAnswers.flatMap(([claim]) =>
-    claim?.emphasisRanges.length ? claim : [],
+  const values = subjectAnswers.flatMap(
+    ([claim]) => claim?.emphasisRanges.map((range) => sliceRange(claim.text, range)) ?? [],
   );
-  const hasTwoValues =
-    uniqBy(valueClaims, ({ text, emphasisRanges }) =>
-      emphasisRanges.map((range) => sliceRange(text, range)).join(),
-    ).length > 1;
-  return hasTwoValues ? mergeRepeatedClaims(subjectAnswers.flat()) : answer(question);
+  return new Set(values).size > 1 ? mergeRepeatedClaims(subjectAnswers.flat()) : answer(question);
 }
 
 function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk[]): Claim[] {
@@ -47,9 +43,13 @@ function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk
   const best = maxBy(statements, ({ score }) => score);
   if (!best || !isAnswer(question, best)) return [];
 
-  const rival = findDisagreement(models, question, best, statements);
-  if (!rival) return [quotePassage(selectPassage(best, statements, MAX_PASSAGE_LENGTH))];
-  const newestFirst = orderBy([best, rival], [({ chunk }) => chunk.memoryCreatedAt], ["desc"]);
+  const otherSource = findDisagreement(models, question, best, statements);
+  if (!otherSource) return [quotePassage(selectPassage(best, statements, MAX_PASSAGE_LENGTH))];
+  const newestFirst = orderBy(
+    [best, otherSource],
+    [({ chunk }) => chunk.memoryCreatedAt],
+    ["desc"],
+  );
   return newestFirst.map((statement, index) => {
     const maxLength = index === 0 ? MAX_NEWER_PASSAGE_LENGTH : MAX_OLDER_PASSAGE_LENGTH;
     return { ...quotePassage(selectPassage(statement, [statement], maxLength)), isDated: true };

@@ -1,4 +1,5 @@
 import { intersection, orderBy, sumBy } from "es-toolkit";
+import { stem } from "porter2";
 
 import { findNames } from "../../language/findEntities";
 import { excludeRanges, sliceRange } from "../../language/textRanges";
@@ -11,8 +12,13 @@ import type { ScoredStatement } from "./scoreStatements";
 const MAX_SCORE_GAP = 2;
 const MIN_REPEATED_SHARE = 0.55;
 const MIN_MATCH_STRENGTH = 0.65;
-const CHANGE_PATTERN =
-  /\b(?:now|new|instead|chang(?:e[ds]|ing)|mov(?:e[ds]|ing)|re(?:book|schedul|arrang)ed|postponed|(?:in|de)creas(?:e[ds]?|ing)|ris(?:es?|ing)|(?:go\w*|went|put\w*) (?:\w+ ){0,3}up|(?:down|back|forward) to)\b/i;
+const CHANGE_TERMS = new Set(
+  "now new instead change move rebook reschedule rearrange postpone increase decrease rise"
+    .split(" ")
+    .map(stem),
+);
+const CHANGE_PHRASE_PATTERN =
+  /\b(?:(?:go\w*|went|put\w*) (?:\w+ ){0,3}up|(?:down|back|forward) to)\b/i;
 
 /** Returns the newest statement of another memory that gives a different value from `best`. */
 export function findDisagreement(
@@ -21,14 +27,14 @@ export function findDisagreement(
   best: ScoredStatement,
   statements: ScoredStatement[],
 ): ScoredStatement | null {
-  const rivals = statements.filter(
+  const conflicts = statements.filter(
     (other) =>
       other.chunk.memoryCreatedAt !== best.chunk.memoryCreatedAt &&
       hasDifferentValue(best, other) &&
       (answersEqually(question, best, other) || announcesChange(thesaurus, question, best, other)),
   );
   const [newest] = orderBy(
-    rivals,
+    conflicts,
     [({ chunk }) => chunk.memoryCreatedAt, "score"],
     ["desc", "desc"],
   );
@@ -74,7 +80,7 @@ function announcesChange(
   other: ScoredStatement,
 ): boolean {
   const isNewer = other.chunk.memoryCreatedAt > best.chunk.memoryCreatedAt;
-  if (!isNewer || !CHANGE_PATTERN.test(other.text)) return false;
+  if (!isNewer || !mentionsChange(other)) return false;
   const bestTerms = listMatchedTerms(question, best.contextMatches).filter(
     ({ isImpliedByValue }) => !isImpliedByValue,
   );
@@ -86,6 +92,12 @@ function announcesChange(
   return (
     computeSharedWeight(topicTerms.length > 0 ? topicTerms : bestTerms, otherTerms) >=
     MIN_REPEATED_SHARE
+  );
+}
+
+function mentionsChange({ text, analysis }: ScoredStatement): boolean {
+  return (
+    analysis.tokens.some(({ term }) => CHANGE_TERMS.has(term)) || CHANGE_PHRASE_PATTERN.test(text)
   );
 }
 

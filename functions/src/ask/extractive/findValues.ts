@@ -36,16 +36,7 @@ const RELATIVE_TIME_PATTERN = /\b(?:in|within|after|before|ago|every|each|since|
 const YEAR_LENGTH = 4;
 
 const CANDIDATE_FINDERS: Record<ValueType, CandidateFinder> = {
-  price: (analysis, thesaurus) => {
-    const currencyWords = findMembers(analysis, thesaurus, "monetary_unit");
-    const spokenPrices = findMeasures(analysis).filter(({ end }) =>
-      currencyWords.some((word) => word.end === end),
-    );
-    return {
-      certain: [...findPrices(analysis), ...spokenPrices],
-      possible: findNumbers(analysis).filter((number) => !findUnit(analysis, number)),
-    };
-  },
+  price: findPriceCandidates,
   quantity: (analysis) => ({ certain: [...findPrices(analysis), ...findMeasures(analysis)] }),
   count: (analysis) => ({ certain: excludeRanges(findMeasures(analysis), findPrices(analysis)) }),
   duration: (analysis) => ({ certain: findDurations(analysis) }),
@@ -125,6 +116,20 @@ function findCandidates(
     certain: [],
     possible: askedNoun ? findMembers(analysis, thesaurus, askedNoun.lemma) : [],
   };
+}
+
+function findPriceCandidates(analysis: AnalyzedText, thesaurus: Thesaurus): Candidates {
+  const currencyWords = findMembers(analysis, thesaurus, "monetary_unit");
+  const prices = [
+    ...findPrices(analysis),
+    ...findMeasures(analysis).filter(({ end }) => currencyWords.some((word) => word.end === end)),
+  ];
+  if (prices.length > 0) return { certain: prices };
+  const bareNumbers = findNumbers(analysis).filter((number) => !findUnit(analysis, number));
+  const mentionsCost = getContentTokens(analysis).some(({ lemma }) =>
+    thesaurus.lookUpWord(lemma).categories[0]?.has("cost"),
+  );
+  return { certain: mentionsCost ? bareNumbers : [], possible: bareNumbers };
 }
 
 /** Finds what follows the asked noun in "Blood group: O negative" or "the password is otter". */

@@ -11,25 +11,25 @@ import {
 import type { MatchedStatement } from "./matchStatements";
 import type { ParsedQuestion, QuestionTerm, ValueType } from "./parseQuestion";
 
-const BASE_LOG_ODDS = -2.7;
+const BASE_LOG_ODDS = -2.6;
 // Nothing but the value itself answers a question of these types.
 const EXACT_TYPES: (ValueType | null)[] = ["identifier", "phone", "email"];
 // Values of the other types have a recognisable form, so their absence is strong evidence.
 const FREE_FORM_TYPES: (ValueType | null)[] = ["person", "name", "place", null];
 
 const FEATURES: Record<string, Feature<FeatureInput>> = {
-  similarity: { weight: 3.2, measure: ({ similarity }) => similarity },
+  similarity: { weight: 2.4, measure: ({ similarity }) => similarity },
   contextWeight: {
-    weight: 1.5,
+    weight: 1.6,
     measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
   },
-  verbMatch: { weight: 1.9, measure: measureVerbMatch },
+  verbMatch: { weight: 2.1, measure: measureVerbMatch },
   ownCoverage: {
-    weight: 1.4,
+    weight: 1.5,
     measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
   },
   newWords: { weight: 0.7, measure: measureNewWords },
-  missingNoun: { weight: -2.2, measure: (input) => measureMissingTerm(input, isNoun) },
+  missingNoun: { weight: -2.3, measure: (input) => measureMissingTerm(input, isNoun) },
   missingAskedNoun: {
     weight: -1.1,
     measure: (input) => measureMissingTerm(input, ({ isAsked }) => isAsked),
@@ -40,11 +40,11 @@ const FEATURES: Record<string, Feature<FeatureInput>> = {
       measureMissingTerm(input, ({ isCapitalized, start }) => isCapitalized && start > 0),
   },
   lacksCertainValue: {
-    weight: -2.2,
+    weight: -2.4,
     measure: ({ question, values }) => question.valueType !== null && !values.isCertain,
   },
   lacksFormattedValue: {
-    weight: -2.9,
+    weight: -2.7,
     measure: ({ question, values }) =>
       values.ranges.length === 0 && !FREE_FORM_TYPES.includes(question.valueType),
   },

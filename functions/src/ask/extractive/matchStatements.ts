@@ -1,10 +1,10 @@
-import { groupBy, orderBy, sortBy, uniqBy } from "es-toolkit";
+import { groupBy, orderBy, sortBy } from "es-toolkit";
 
 import type { TextRange } from "../../../../domain/textSection";
 import type { RetrievedChunk } from "../../chunks/retrieveChunks";
 import type { LanguageModels } from "../../language/languageModels";
 import { getContentTokens, type AnalyzedText, type Token } from "../../language/textAnalyzer";
-import { containsRange, shiftRange, sliceRange } from "../../language/textRanges";
+import { containsRange, overlapsRange, shiftRange, sliceRange } from "../../language/textRanges";
 import { findAskedValues, type AskedValues } from "./findValues";
 import { combineMatches, createTokenMatcher, type TermMatches } from "./matchTerms";
 import type { ParsedQuestion } from "./parseQuestion";
@@ -103,11 +103,12 @@ function listStatements(chunks: RetrievedChunk[]): Statement[] {
       };
     }),
   );
-  const bestFirst = orderBy(statements, ["similarity"], ["desc"]);
-  return sortBy(
-    uniqBy(bestFirst, ({ start }) => start),
-    ["start"],
-  );
+  const distinctStatements: Statement[] = [];
+  for (const statement of orderBy(statements, ["similarity"], ["desc"])) {
+    const isRepeated = distinctStatements.some((other) => overlapsRange(other, statement));
+    if (!isRepeated) distinctStatements.push(statement);
+  }
+  return sortBy(distinctStatements, ["start"]);
 }
 
 function analyzeStatement(

@@ -99,21 +99,19 @@ export function parseQuestion(models: LanguageModels, question: string): ParsedQ
   const valueType = phrase?.type ?? (askedNoun && getNounValueType(models, askedNoun));
   const termTokens = excludeRanges(tokens, phrase ? [phrase] : []).filter(isTerm);
   const askedTokens = askedNoun ? findAskedTokens(tokens, askedNoun) : [];
-  const terms = termTokens.map((token, index): QuestionTerm => {
-    return {
-      ...token,
-      isAsked: askedTokens.includes(token),
-      weight: models.getWordRarity(token.lemma),
-      thesaurusKeys: [
-        token.lemma,
-        `${termTokens[index - 1]?.word ?? ""}_${token.lemma}`,
-        `${token.word}_${termTokens[index + 1]?.lemma ?? ""}`,
-      ],
-      isImpliedByValue:
-        TYPE_NOUNS.get(token.lemma) === valueType ||
-        (token === askedNoun && (valueType === null || valueType === "quantity")),
-    };
-  });
+  const terms = termTokens.map((token, index): QuestionTerm => ({
+    ...token,
+    isAsked: askedTokens.includes(token),
+    weight: models.getWordRarity(token.lemma),
+    thesaurusKeys: [
+      token.lemma,
+      `${termTokens[index - 1]?.word ?? ""}_${token.lemma}`,
+      `${token.word}_${termTokens[index + 1]?.lemma ?? ""}`,
+    ],
+    isImpliedByValue:
+      TYPE_NOUNS.get(token.lemma) === valueType ||
+      (token === askedNoun && (valueType === null || valueType === "quantity")),
+  }));
   return { tokens, terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };
 }
 

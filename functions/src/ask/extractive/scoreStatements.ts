@@ -19,12 +19,13 @@ export type ScoredStatement = MatchedStatement & { score: number };
 
 type Input = FeatureInput & { previous?: MatchedStatement };
 
+const ITEM_QUESTION_TOTAL_SCALE = 0.25;
 const TOTAL_ROW_PATTERN = /^(?:total|amount|balance)\b/i;
 const LEADING_PRONOUN_PATTERN = /^(?:\S+ ){0,3}(?:it|its|they|their|he|his|she|her|this|these)\b/i;
 
 const FEATURES: Record<string, Feature<Input>> = {
   // How well the statement and its surroundings match the question.
-  similarity: { weight: 6.2, measure: ({ similarity }) => similarity },
+  similarity: { weight: 6.1, measure: ({ similarity }) => similarity },
   contextWeight: {
     weight: 2.7,
     measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
@@ -41,14 +42,11 @@ const FEATURES: Record<string, Feature<Input>> = {
   newWords: { weight: 0.4, measure: measureNewWords },
   hasCertainValue: { weight: 2.1, measure: ({ values }) => values.isCertain },
   valueProximity: {
-    weight: 3.2,
+    weight: 3.3,
     measure: (input) =>
       Math.max(0, ...input.values.ranges.map((range) => measureProximity(input, range))),
   },
-  isTotal: {
-    weight: 2,
-    measure: ({ question, text }) => question.valueType === "price" && TOTAL_ROW_PATTERN.test(text),
-  },
+  totalRow: { weight: 5, measure: measureTotal },
 
   // How the statement continues the one before it.
   isQuestion: { weight: -1.7, measure: ({ text }) => text.endsWith("?") },
@@ -88,4 +86,13 @@ function listWordPairs(tokens: Token[]): string[] {
   return windowed(tokens, 2)
     .filter((pair) => pair.some(({ isContent }) => isContent))
     .map((pair) => pair.map(({ term }) => term).join(" "));
+}
+
+/** A bill's total answers a question that names only its title. Other words may name an item. */
+function measureTotal({ question, text, contextMatches }: Input): number {
+  if (question.valueType !== "price" || !TOTAL_ROW_PATTERN.test(text)) return 0;
+  const namesOnlyTitle = question.terms.every(
+    (term, index) => term.isImpliedByValue || contextMatches[index] === 1,
+  );
+  return namesOnlyTitle ? 1 : ITEM_QUESTION_TOTAL_SCALE;
 }
