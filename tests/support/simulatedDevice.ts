@@ -9,6 +9,9 @@ import { NetworkError } from "../../domain/errors";
 import { openLibrary } from "../../src/services/library/openLibrary";
 import { USER_ID } from "./libraryDevice";
 
+// A kill before a read leaves the same state as a kill before the next write.
+const READ_METHOD_PATTERN = /^(get|list|read|multiGet)/;
+
 const currentDevice = new AsyncLocalStorage<{ clockSkewMs: number }>();
 let startedCallCount = 0;
 let activeCallCount = 0;
@@ -49,9 +52,9 @@ function createAppProcess() {
     guardService: (service) => mapValues(service, guardCall),
   };
 
-  function guardCall(call) {
+  function guardCall(call, methodName) {
     return async (...parameters) => {
-      appProcess.remainingCallCount -= 1;
+      if (!READ_METHOD_PATTERN.test(methodName)) appProcess.remainingCallCount -= 1;
       if (appProcess.remainingCallCount < 0) appProcess.kill();
       if (appProcess.isKilled) return new Promise(() => {});
       startedCallCount += 1;
@@ -112,7 +115,7 @@ function guardServices(device, appProcess) {
   };
 }
 
-/** A device with its own clock, whose app can be killed before any storage or network call. */
+/** A device with its own clock, whose app can be killed before any write or network request. */
 export async function launchSimulatedDevice(backend) {
   let appProcess = createAppProcess();
   const device = {

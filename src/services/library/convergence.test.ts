@@ -87,7 +87,7 @@ const COMMANDS = {
     await device.runAction(({ sync }) => sync.retrySync());
   },
   relaunch: ({ device }) => device.relaunch(),
-  scheduleKill: ({ device, choice }) => device.killAfterCalls(choice),
+  scheduleKill: ({ device, choice }) => device.killAfterCalls(choice % 50),
   waitUntilIdle,
 };
 

@@ -14,8 +14,6 @@ import { resolveMemoryChange } from "./resolveMemoryChange";
 import { resolveCorrectionChange } from "./sectionCorrections";
 import { buildVisibleMemory } from "./visibleMemory";
 
-const TEXT_FIELDS = ["title", "body", "transcript", "extractedText"] as const;
-
 export type LibraryStores = {
   context: SyncContext;
   memories: EntryStore<Memory>;
@@ -69,8 +67,9 @@ export function createLibraryStores(context: SyncContext, journal: MemoryJournal
   return { context, memories, corrections, tasks, questions };
 }
 
+/** Extracted text is not compared, because it is indexed when its text parts arrive. */
 function isTextChanged({ previousRecord, record }: RecordTransition<Memory>): boolean {
-  return TEXT_FIELDS.some((field) => previousRecord?.[field] !== record?.[field]);
+  return previousRecord?.title !== record?.title || previousRecord?.body !== record?.body;
 }
 
 function listMemoryIds(transitions: RecordTransition<{ memoryId: string | null }>[]): string[] {

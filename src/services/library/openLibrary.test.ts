@@ -34,6 +34,35 @@ it("has every page of memories when the first pull completes", async () => {
   expect(await device.library.memoryIndex.countByStatus()).toMatchObject({ ready: noteCount });
 });
 
+async function openOfflineDeviceWithServerScans() {
+  const device = await openOfflineDevice();
+  for (const id of range(RECORD_PAGE_SIZE).map(String)) {
+    const scan = buildMemory({ id, userId: USER_ID, kind: "scan" });
+    device.remoteDatabase.setDocument("memories", id, scan);
+    await device.remoteDatabase.completeProcessing(id, [{ text: "Receipt" }]);
+  }
+  return device;
+}
+
+it("indexes each memory once in a first pull that has several pages of text parts", async () => {
+  const device = await openOfflineDeviceWithServerScans();
+  const upsertMemories = vi.spyOn(device.library.memoryIndex, "upsertMemories");
+
+  device.setOnline(true);
+  await device.waitUntilPushed();
+
+  expect(upsertMemories.mock.calls.flat(2)).toHaveLength(RECORD_PAGE_SIZE);
+});
+
+it("stores a full page of memories when the pull of text parts fails", async () => {
+  const device = await openOfflineDeviceWithServerScans();
+  vi.spyOn(device.fileStore, "writeText").mockRejectedValue(new Error("I/O error"));
+
+  device.setOnline(true);
+
+  await device.waitForSummary("0", { displayTitle: "Receipt" });
+});
+
 it("reports an incomplete first pull until the device has been online", async () => {
   const device = await openOfflineDevice();
   expect(device.getStatus().hasCompletedFirstPull).toBe(false);

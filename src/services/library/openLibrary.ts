@@ -3,10 +3,9 @@ import { Mutex } from "async-mutex";
 import type { Library } from "../../types/library";
 import type { LibraryServices } from "../../types/libraryServices";
 import { openMemoryIndex } from "../search/openMemoryIndex";
-import { openPullWorker, type PullTarget } from "../sync/pullWorker";
+import { openPullWorker } from "../sync/pullWorker";
 import { createPushWorker } from "../sync/pushWorker";
 import { createRecordPullTarget } from "../sync/recordPullTarget";
-import { refetchUnreadableDocuments } from "../sync/refetchUnreadableDocuments";
 import { createSyncContext } from "../sync/syncContext";
 import { createSyncedCollection } from "../sync/syncedCollection";
 import type { SyncWorker } from "../sync/syncWorker";
@@ -27,8 +26,7 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   );
   const stores = createLibraryStores(context, journal);
   const mediaMemoryCreator = createMediaMemoryCreator(stores);
-  const pullTargets = createPullTargets(stores, journal);
-  const workers = await openSyncWorkers(stores, pullTargets);
+  const workers = await openSyncWorkers(stores, journal);
   const memoryIndex = await openMemoryIndex({
     sqlDatabaseProvider: services.sqlDatabaseProvider,
     errorReporter: services.errorReporter,
@@ -39,7 +37,6 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   function resumeSync(): void {
     void journal.recover();
     void mediaMemoryCreator.removeAbandonedFiles();
-    for (const target of pullTargets) void refetchUnreadableDocuments(context, target);
     for (const worker of workers) worker.resume();
   }
 
@@ -63,26 +60,23 @@ export async function openLibrary(services: LibraryServices, userId: string): Pr
   };
 }
 
-function createPullTargets(
-  { context, memories, corrections, tasks, questions }: LibraryStores,
-  journal: MemoryJournal,
-): PullTarget[] {
-  return [
-    createTextPartPullTarget(context, journal),
-    createRecordPullTarget(context, corrections),
-    createRecordPullTarget(context, memories),
-    createRecordPullTarget(context, tasks),
-    createRecordPullTarget(context, questions),
-  ];
-}
-
 async function openSyncWorkers(
   { context, memories, corrections, tasks, questions }: LibraryStores,
-  pullTargets: PullTarget[],
+  journal: MemoryJournal,
 ): Promise<SyncWorker[]> {
   const pullMutex = new Mutex();
+  const textPartTarget = createTextPartPullTarget(context, journal);
+  const textPartWorker = await openPullWorker(context, pullMutex, textPartTarget);
+  const recordWorkers = await Promise.all([
+    openPullWorker(context, pullMutex, createRecordPullTarget(context, corrections)),
+    // A memory that is stored after its text parts is indexed only once.
+    openPullWorker(context, pullMutex, createRecordPullTarget(context, memories), textPartWorker),
+    openPullWorker(context, pullMutex, createRecordPullTarget(context, tasks)),
+    openPullWorker(context, pullMutex, createRecordPullTarget(context, questions)),
+  ]);
   return [
-    ...(await Promise.all(pullTargets.map((target) => openPullWorker(context, pullMutex, target)))),
+    textPartWorker,
+    ...recordWorkers,
     createPushWorker(context, memories),
     createPushWorker(context, corrections),
     createPushWorker(context, tasks),

@@ -11,6 +11,7 @@ import {
   parsePullProgress,
   type PullProgress,
 } from "./pullProgress";
+import { refetchUnreadableDocuments } from "./refetchUnreadableDocuments";
 import { createRetryTimer } from "./retryTimer";
 import { isConnected, type SyncContext } from "./syncContext";
 import type { SyncWorker } from "./syncWorker";
@@ -23,25 +24,34 @@ export type PullTarget = {
   storeDocuments(documents: RemoteDocument[]): Promise<void>;
 };
 
+type PullWorker = SyncWorker & {
+  /** Resolves when the documents up to `version` are stored, or the worker has stopped. */
+  waitForVersion(version: number): Promise<void>;
+};
+
 type Subscription = {
   /** Device time. */
   startedAt: number;
+  isUpToDate: boolean;
   unsubscribe: Unsubscribe;
 };
 
 /**
  * Listens to the page after the stored cursor, and moves to the next page whenever it is full. The
  * workers share `pullMutex`, so that updates are stored in the order in which the server sent them.
+ * A full page waits for the earlier documents of `precedingWorker`.
  */
 export async function openPullWorker(
   context: SyncContext,
   pullMutex: Mutex,
   { collectionName, pageSize, storeDocuments }: PullTarget,
-): Promise<SyncWorker> {
+  precedingWorker?: PullWorker,
+): Promise<PullWorker> {
   const { keyValueStore, lifecycle, remoteDatabase, statusStore, userId } = context;
   const progressKey = buildUserPath(userId, "cursors", collectionName);
   const errorSource = `pull/${collectionName}`;
-  const retryTimer = createRetryTimer(resume);
+  const retryTimer = createRetryTimer(updateSubscription);
+  const waiters: (() => void)[] = [];
   let progress = parsePullProgress(await keyValueStore.getItem(progressKey));
   let activeSubscription: Subscription | null = null;
   statusStore.setPullCompletion(collectionName, progress.hasReachedEnd);
@@ -50,9 +60,10 @@ export async function openPullWorker(
     retryTimer.cancel();
     activeSubscription?.unsubscribe();
     activeSubscription = null;
+    notifyWaiters();
   }
 
-  function resume(): void {
+  function updateSubscription(): void {
     if (!isConnected(context)) return stop();
     activeSubscription ??= subscribeToNextPage();
   }
@@ -60,6 +71,7 @@ export async function openPullWorker(
   function subscribeToNextPage(): Subscription {
     const subscription: Subscription = {
       startedAt: Date.now(),
+      isUpToDate: false,
       unsubscribe: remoteDatabase.subscribeToPage(
         { collectionName, userId, after: progress.cursor, limit: pageSize },
         { onUpdate: (update) => enqueueUpdate(subscription, update), onError: handleError },
@@ -68,8 +80,13 @@ export async function openPullWorker(
     return subscription;
   }
 
-  function enqueueUpdate(subscription: Subscription, update: PageUpdate): void {
-    void pullMutex.runExclusive(async () => {
+  async function enqueueUpdate(subscription: Subscription, update: PageUpdate): Promise<void> {
+    if (update.isFull) {
+      // No later update may overtake the page while it waits.
+      subscription.unsubscribe();
+      await precedingWorker?.waitForVersion(update.documents.at(-1)?.version ?? 0);
+    }
+    await pullMutex.runExclusive(async () => {
       // After a failure, storing a later update would move the cursor past what was not stored.
       if (subscription !== activeSubscription) return;
       await storeUpdate(subscription, update).catch(handleError);
@@ -87,10 +104,11 @@ export async function openPullWorker(
     await saveProgress({ cursor, hasReachedEnd: progress.hasReachedEnd || !update.isFull });
     statusStore.clearError(errorSource);
     retryTimer.resetDelay();
-    if (!update.isFull) return;
+    subscription.isUpToDate = !update.isFull;
+    if (subscription.isUpToDate) return notifyWaiters();
     stop();
     // Reading recent documents again at once would not move the cursor past them.
-    if (cursor.id === lastDocument?.id) resume();
+    if (cursor.id === lastDocument?.id) updateSubscription();
     else retryTimer.schedule(MAX_COMMIT_DELAY_MS);
   }
 
@@ -108,5 +126,22 @@ export async function openPullWorker(
     if (isConnected(context)) retryTimer.schedule();
   }
 
-  return { resume, stop };
+  async function waitForVersion(version: number): Promise<void> {
+    while (activeSubscription?.isUpToDate === false && progress.cursor.version < version) {
+      await new Promise<void>((resolve) => waiters.push(resolve));
+    }
+  }
+
+  function notifyWaiters(): void {
+    for (const resolve of waiters.splice(0)) resolve();
+  }
+
+  return {
+    stop,
+    waitForVersion,
+    resume() {
+      void refetchUnreadableDocuments(context, collectionName, storeDocuments);
+      updateSubscription();
+    },
+  };
 }

@@ -1,10 +1,11 @@
-import type { PullTarget } from "./pullWorker";
+import type { RemoteDocument } from "../../types/remoteDatabase";
 import { isConnected, type SyncContext } from "./syncContext";
 
 /** Stores the server's version of each damaged document. Never rejects. */
 export function refetchUnreadableDocuments(
   context: SyncContext,
-  { collectionName, storeDocuments }: PullTarget,
+  collectionName: string,
+  storeDocuments: (documents: RemoteDocument[]) => Promise<void>,
 ): Promise<void> {
   const { lifecycle, remoteDatabase, statusStore, unreadableDocuments, userId } = context;
   return statusStore.runMonitored(`refetch/${collectionName}`, async () => {
