@@ -45,7 +45,8 @@ export async function answerQuestion(
       { question: resolvedText, chunks },
       services.getSettings().answerModel,
     );
-    const usedChunks = isVerbatim ? claims.map(({ chunk }) => chunk) : chunks;
+    const usedChunks =
+      isVerbatim || claims.length === 0 ? claims.map(({ chunk }) => chunk) : chunks;
     const savedQuestion = await saveQuestion(firestore, {
       ...formatAnswer(claims, request.timeZone),
       id: request.questionId,

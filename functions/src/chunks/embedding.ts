@@ -18,7 +18,8 @@ const DIMENSIONS_PER_TERM = 4;
 const SENTENCE_SHARE = 0.6;
 const CONTEXT_TERM_WEIGHT = 0.25;
 const RARITY_EXPONENT = 1.5;
-const MAX_ENCODED_LENGTH = 300;
+// Encoding time is proportional to this length. Later words still reach the term vector.
+const MAX_ENCODED_LENGTH = 220;
 
 /** Context adds only to the term vector. */
 type EmbeddingInput = { tokens: Token[]; contextTokens: Token[] };

@@ -8,10 +8,13 @@ import { isRecordingKind, type Memory } from "../../../domain/memory";
 import type { MemoryText } from "../../../domain/memoryText";
 import { loadEmbeddingModels } from "../language/languageModels";
 import { loadTextAnalyzer } from "../language/textAnalyzer";
+import { queryByMemory } from "../memoryDocuments";
 import { chunkSchema, type Chunk, type ChunkContent } from "./chunk";
 import { embedChunks, EMBEDDING_VERSION, getMemoryTitle } from "./embedding";
 import { splitIntoChunks } from "./splitIntoChunks";
 
+// Firestore's client needs about 1 MB of memory to serialise one vector.
+const EMBEDDING_BATCH_SIZE = 16;
 const WRITE_BATCH_SIZE = 128;
 
 /** Makes a memory without text findable by its title. */
@@ -34,7 +37,8 @@ export async function replaceMemoryChunks(
   memoryText: MemoryText,
 ): Promise<void> {
   const collection = firestore.collection(COLLECTIONS.chunks);
-  const { docs } = await queryChunks(firestore, memory.id)
+  const key = { userId: memory.userId, memoryId: memory.id };
+  const { docs } = await queryByMemory(firestore, COLLECTIONS.chunks, key)
     .select(...Object.keys(chunkSchema.shape))
     .get();
   const unusedDocuments = groupBy(
@@ -91,7 +95,7 @@ function queryChunks(firestore: Firestore, memoryId: string): Query {
 
 async function createChunks(firestore: Firestore, memory: Memory, chunks: Chunk[]): Promise<void> {
   const collection = firestore.collection(COLLECTIONS.chunks);
-  for (const batchChunks of splitIntoBatches(chunks, WRITE_BATCH_SIZE)) {
+  for (const batchChunks of splitIntoBatches(chunks, EMBEDDING_BATCH_SIZE)) {
     const vectors = await embedChunks(await loadEmbeddingModels(), memory, batchChunks);
     await writeInBatches(firestore, [...batchChunks.entries()], (batch, [index, chunk]) =>
       batch.set(collection.doc(chunk.id), {

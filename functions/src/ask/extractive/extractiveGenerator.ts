@@ -10,13 +10,13 @@ import { matchStatements } from "./matchStatements";
 import { parseQuestion } from "./parseQuestion";
 import { quotePassage } from "./quotePassage";
 import { scoreStatements, type ScoredStatement } from "./scoreStatements";
-import { selectPassage } from "./selectPassage";
+import { selectPassages } from "./selectPassages";
 import { splitIntoQuestions, splitIntoSubjects } from "./splitQuestion";
 
-// With ellipses, separators and dates, the answer to one question stays within 300 characters.
-const MAX_PASSAGE_LENGTH = 297;
-const MAX_NEWER_PASSAGE_LENGTH = 150;
-const MAX_OLDER_PASSAGE_LENGTH = 100;
+const MAX_ANSWER_LENGTH = 300;
+// With their dates, two passages that disagree also stay within MAX_ANSWER_LENGTH.
+const MAX_NEWER_PASSAGE_LENGTH = 155;
+const MAX_OLDER_PASSAGE_LENGTH = 105;
 
 /** Answers by quoting the shortest passage that probably holds the answer. */
 export function createExtractiveGenerator(models: LanguageModels): AnswerGenerator {
@@ -44,15 +44,18 @@ function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk
   if (!best || !isAnswer(question, best)) return [];
 
   const otherSource = findDisagreement(models, question, best, statements);
-  if (!otherSource) return [quotePassage(selectPassage(best, statements, MAX_PASSAGE_LENGTH))];
+  if (!otherSource) return selectPassages(best, statements, MAX_ANSWER_LENGTH).map(quotePassage);
   const newestFirst = orderBy(
     [best, otherSource],
     [({ chunk }) => chunk.memoryCreatedAt],
     ["desc"],
   );
-  return newestFirst.map((statement, index) => {
+  return newestFirst.flatMap((statement, index) => {
     const maxLength = index === 0 ? MAX_NEWER_PASSAGE_LENGTH : MAX_OLDER_PASSAGE_LENGTH;
-    return { ...quotePassage(selectPassage(statement, [statement], maxLength)), isDated: true };
+    return selectPassages(statement, [statement], maxLength).map((passage) => ({
+      ...quotePassage(passage),
+      isDated: true,
+    }));
   });
 }
 

@@ -41,18 +41,21 @@ export function findDisagreement(
   return newest ?? null;
 }
 
+/** The statement's values, in a form in which equal values compare equal. */
+export function listValueKeys({ text, values }: ScoredStatement): string[] {
+  return values.ranges.map((range) =>
+    sliceRange(text, range)
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]/gu, ""),
+  );
+}
+
 function hasDifferentValue(best: ScoredStatement, other: ScoredStatement): boolean {
-  const listValues = ({ text, values }: ScoredStatement): string[] =>
-    values.ranges.map((range) =>
-      sliceRange(text, range)
-        .toLowerCase()
-        .replace(/[^\p{L}\p{N}]/gu, ""),
-    );
-  const bestValues = listValues(best);
+  const bestValues = listValueKeys(best);
   return (
     bestValues.length > 0 &&
     (other.values.isCertain || !best.values.isCertain) &&
-    listValues(other).some((value) => !bestValues.includes(value))
+    listValueKeys(other).some((value) => !bestValues.includes(value))
   );
 }
 

@@ -5,7 +5,7 @@ import { containsRange, shiftRange, sliceRange } from "../../language/textRanges
 import type { Claim } from "../answerGenerator";
 import { measureProximity } from "./measureProximity";
 import type { ScoredStatement } from "./scoreStatements";
-import type { SelectedPassage } from "./selectPassage";
+import type { SelectedPassage } from "./selectPassages";
 
 const ELLIPSIS = "…";
 

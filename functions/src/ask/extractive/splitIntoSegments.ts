@@ -10,7 +10,7 @@ import type { ScoredStatement } from "./scoreStatements";
 /** A statement, or a clause of a long one, with the probability that it holds the answer. */
 export type Segment = TextRange & { statement: ScoredStatement; probability: number };
 
-const MAX_UNDIVIDED_LENGTH = 100;
+const MAX_UNDIVIDED_LENGTH = 60;
 const CLAUSE_PATTERN = /\S.*?(?:[,;:](?=\s)|$)/gs;
 const BASE_WORD_WEIGHT = 0.1;
 const VALUE_WORD_SCALE = 5;
