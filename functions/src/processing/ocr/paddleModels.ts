@@ -22,6 +22,8 @@ const CHANNEL_COUNT = 3;
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: THREAD_COUNT,
+  // A memory pattern allocates a second copy of the working memory when an input shape repeats.
+  enableMemPattern: false,
   // A spinning thread would take the core that the Tesseract worker needs.
   extra: { session: { intra_op: { allow_spinning: "0" }, set_denormal_as_zero: "1" } },
 };
