@@ -14,7 +14,6 @@ import { useCopyText } from "../useCopyText";
 import { useServices } from "../useServices";
 import { useLibrary } from "../useSession";
 import { useShowError } from "../useShowError";
-import { useNoteDraftStore } from "./useNoteDraft";
 
 type MemoryActions = { editMemory: () => void; menuActions: MenuAction[] };
 
@@ -33,7 +32,6 @@ export function useMemoryActions(
   const navigation = useNavigation();
   const { fileStore, shareSheet } = useServices();
   const { memories, mediaCache } = useLibrary();
-  const draftStore = useNoteDraftStore(memory.id);
   const makeTask = useMakeTask();
   const copyText = useCopyText();
   const showError = useShowError();
@@ -64,7 +62,6 @@ export function useMemoryActions(
     });
     if (!isConfirmed) return;
     try {
-      await draftStore.deleteDraft();
       await memories.deleteMemory(memory.id);
       onDeleted();
       showToast("Memory deleted");

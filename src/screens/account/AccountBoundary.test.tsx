@@ -72,6 +72,18 @@ describe("signed out", () => {
     expect(screen.getByLabelText("Password")).toHaveDisplayValue("a password");
   });
 
+  it("offers a new password after a magic link replaced the old one", async () => {
+    const response = { customToken: USER.email, wasPasswordReplaced: true };
+    jest.spyOn(services.functionsClient, "callFunction").mockResolvedValue(response);
+    await services.keyValueStore.setItem("device/magicLinkSecret", "secret");
+    await renderApp();
+
+    await act(async () => services.incomingLinks.emit(buildAppLinkUrl("0".repeat(64))));
+
+    await screen.findByText("Memories", { includeHiddenElements: true });
+    expect(await screen.findByRole("button", { name: "Set a new password" })).toBeOnTheScreen();
+  });
+
   it("sends a password reset, and sends it again", async () => {
     const resetSpy = jest.spyOn(services.authGateway, "sendPasswordReset");
     await renderApp();

@@ -187,3 +187,17 @@ describe("correcting extracted text", () => {
     await expect(correction).rejects.toMatchObject({ name: "UserFacingError" });
   });
 });
+
+it("removes the draft and dismissed suggestions of a memory deleted on another device", async () => {
+  const { phone, tablet } = await openDevicePair();
+  const id = await phone.createNote();
+  await tablet.waitForSummary(id);
+  const keys = ["note-drafts", "dismissed-suggestions"].map((name) => `users/user-1/${name}/${id}`);
+  await tablet.keyValueStore.multiSet(keys.map((key) => [key, "[]"]));
+
+  await phone.library.memories.deleteMemory(id);
+
+  await waitUntil(async () =>
+    expect(await tablet.keyValueStore.multiGet(keys)).toEqual(keys.map((key) => [key, null])),
+  );
+});

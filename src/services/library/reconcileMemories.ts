@@ -2,6 +2,7 @@ import { partition } from "es-toolkit";
 
 import type { MemoryIndex } from "../../types/memoryIndex";
 import { editEntry } from "../sync/entryTransitions";
+import { buildMemoryValueKeys } from "../userStorage";
 import type { LibraryStores } from "./libraryStores";
 import { readMemoryBatches } from "./memoryContent";
 import type { ChangedMemory } from "./memoryJournal";
@@ -43,6 +44,9 @@ async function removeDependentData(stores: LibraryStores, memoryIds: Set<string>
   );
   await corrections.updateEntries(new Map(correctionIds.map((id) => [id, () => null])));
 
+  await context.keyValueStore.multiRemove(
+    [...memoryIds].flatMap((id) => buildMemoryValueKeys(context.userId, id)),
+  );
   for (const memoryId of memoryIds) {
     await context.fileStore.deletePath(buildMemoryDirectoryPath(context.userId, memoryId));
     clearTextPartErrors(context, memoryId);
