@@ -17,9 +17,12 @@ import { TEST_LOGIN } from "./testLogin";
 
 type IdentifiedSample = SampleMemory & { id: string };
 
-export async function seedTestAccount(adminFirestore: Firestore): Promise<void> {
+export async function seedTestAccount(
+  adminFirestore: Firestore,
+  credentials: Credentials = TEST_LOGIN,
+): Promise<void> {
   const samples = SAMPLE_MEMORIES.map((sample) => ({ ...sample, id: randomUUID() }));
-  await createAccountWithSamples(TEST_LOGIN, samples);
+  await createAccountWithSamples(credentials, samples);
 
   // A memory is dated when it is saved, so the samples are moved into the past afterwards.
   for (const { id, ageMinutes } of samples) {

@@ -10,11 +10,11 @@ test("sign-in, settings and app lock", async ({ page }) => {
   await saveScreenshot(page, "sign-in");
 
   const url = await requestSignInLink(page, "robin@tuckaway.test");
-  await saveScreenshot(page, "check-email");
   await pasteLink(page, url);
   await expect(getVisibleText(page, "Nothing saved yet")).toBeVisible({
     timeout: SERVER_TIMEOUT_MS,
   });
+  await saveScreenshot(page, "home-empty");
 
   await openTab(page, "Settings");
   await page.getByRole("switch", { name: "Reminder e-mails" }).check();

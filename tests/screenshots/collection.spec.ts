@@ -1,63 +1,72 @@
 import { expect, test, type Page } from "@playwright/test";
 
+import { generateCredentials } from "../../dev/backend/emulatorClient";
 import { seedTestAccount } from "../../dev/seed/seedTestAccount";
-import { TEST_LOGIN } from "../../dev/seed/testLogin";
 import {
   askQuestion,
   getButton,
+  getHighlights,
   getVisibleText,
   goBack,
   openMemory,
   openTab,
+  searchMemories,
   signIn,
 } from "../e2e/support/app";
-import { saveScreenshot, VIEWPORTS } from "../e2e/support/screenshots";
+import { saveScreenshot, setDisplay } from "../e2e/support/screenshots";
 import { functionServices } from "../integration/support/functionServices";
 
-// The hook runs again in a new worker after a failure.
-test.beforeAll(async () => {
-  const { users } = await functionServices.auth.getUsers([{ email: TEST_LOGIN.email }]);
-  if (users.length === 0) await seedTestAccount(functionServices.firestore);
-});
+const credentials = generateCredentials();
+
+test.beforeAll(() => seedTestAccount(functionServices.firestore, credentials));
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page, TEST_LOGIN);
+  await signIn(page, credentials);
   await expect(page.getByTestId("memory-row").first().locator("img")).toBeVisible();
 });
 
-async function saveBothThemes(page: Page, name: string) {
-  await saveScreenshot(page, name);
-  await page.emulateMedia({ colorScheme: "dark" });
-  await page.setViewportSize(VIEWPORTS.small);
-  await saveScreenshot(page, `${name}-small-dark`);
-  await page.emulateMedia({ colorScheme: "light" });
-  await page.setViewportSize(VIEWPORTS.phone);
+async function openScanSource(page: Page) {
+  await getButton(page, /^Source 1: Museum/).click();
+  await expect(page.getByTestId("line-mark").first()).toBeVisible();
 }
 
-test("Home and Memory detail", async ({ page }) => {
-  await saveBothThemes(page, "home");
-  await getButton(page, "Capture").click();
-  await saveBothThemes(page, "capture-sheet");
-  await getButton(page, "Close").click();
-
-  await openMemory(page, "Gran's 80th");
-  await saveBothThemes(page, "note");
-  await getButton(page, "Edit").click();
-  await saveBothThemes(page, "note-editor");
-  await goBack(page);
-  await goBack(page);
-
+async function openMeeting(page: Page) {
   await openMemory(page, "Kitchen refit");
   await expect(getButton(page, "Play")).toBeEnabled();
-  await saveBothThemes(page, "meeting");
+}
+
+test("Home and a meeting", async ({ page }) => {
+  await saveScreenshot(page, "home");
+  await getButton(page, "Capture").click();
+  await getButton(page, "Document").hover();
+  await saveScreenshot(page, "capture-sheet");
+  await getButton(page, "Close").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await setDisplay(page, "small", "dark");
+  await saveScreenshot(page, "home-small-dark");
+
+  await setDisplay(page, "tabletPortrait", "dark");
+  await openMeeting(page);
+  await saveScreenshot(page, "home-tablet-dark");
+  await getButton(page, "Close").click();
+
+  await setDisplay(page, "phone");
+  await openMeeting(page);
+  await saveScreenshot(page, "meeting");
+});
+
+test("a note, a document and their editors", async ({ page }) => {
+  await openMemory(page, "Gran's 80th");
+  await saveScreenshot(page, "note");
+  await getButton(page, "Edit").click();
+  await saveScreenshot(page, "note-editor");
+  await goBack(page);
   await goBack(page);
 
   await openMemory(page, "Home insurance policy");
   await expect(page.getByRole("img", { name: "Page 1" })).toBeVisible();
   await saveScreenshot(page, "document");
-  await getButton(page, "More actions").click();
-  await saveScreenshot(page, "memory-actions");
-  await getButton(page, "Close").click();
   await getButton(page, "Edit").click();
   await saveScreenshot(page, "memory-editor");
   await goBack(page);
@@ -65,42 +74,41 @@ test("Home and Memory detail", async ({ page }) => {
   await saveScreenshot(page, "correction-editor");
 });
 
-test("Ask", async ({ page, context }) => {
-  await askQuestion(page, "When is the car's MOT due?");
+test("Search", async ({ page }) => {
+  await searchMemories(page, "pay");
+  await expect(getVisibleText(page, /\d results/)).toBeVisible();
+  await saveScreenshot(page, "search");
+
+  await setDisplay(page, "tabletLandscape");
+  await getHighlights(page).first().click();
+  await expect(getButton(page, "More actions")).toBeVisible();
+  await saveScreenshot(page, "search-tablet");
+});
+
+test("Ask and its sources", async ({ page }) => {
+  await askQuestion(page, "How much was the kettle?");
   await askQuestion(page, "What time does the coach leave for the museum?");
-  await saveBothThemes(page, "ask");
-  await getButton(page, /^Source 1: Museum/).click();
-  await expect(page.getByTestId("line-mark").first()).toBeVisible();
-  await saveBothThemes(page, "scan-source");
+  await saveScreenshot(page, "ask");
+
+  await openScanSource(page);
+  await saveScreenshot(page, "scan-source");
   await getButton(page, "Zoom in").click();
   await saveScreenshot(page, "page-viewer");
   await goBack(page);
   await goBack(page);
-  await context.setOffline(true);
-  await saveScreenshot(page, "ask-offline");
+
+  await setDisplay(page, "tabletLandscape");
+  await openScanSource(page);
+  await saveScreenshot(page, "ask-tablet");
 });
 
 test("Tasks", async ({ page }) => {
   await openTab(page, "Tasks");
-  await saveBothThemes(page, "tasks");
+  await saveScreenshot(page, "tasks");
   await page.getByTestId("task-row").filter({ hasText: "Call the plumber" }).click();
-  await saveBothThemes(page, "task-editor");
-});
+  await saveScreenshot(page, "task-editor");
+  await goBack(page);
 
-test("tablet", async ({ page }) => {
-  await page.setViewportSize(VIEWPORTS.tabletLandscape);
-  await openTab(page, "Tasks");
-  await getVisibleText(page, "Pay the builder's deposit").click();
-  await saveScreenshot(page, "tasks-tablet");
-  await openTab(page, "Ask");
-  await getButton(page, /^Source 1: Museum/).click();
-  await expect(page.getByTestId("line-mark").first()).toBeVisible();
-  await saveScreenshot(page, "ask-tablet");
-
-  await page.setViewportSize(VIEWPORTS.tabletPortrait);
-  await page.emulateMedia({ colorScheme: "dark" });
-  await openTab(page, "Home");
-  await openMemory(page, "Kitchen refit");
-  await expect(getButton(page, "Play")).toBeEnabled();
-  await saveScreenshot(page, "home-tablet-portrait-dark");
+  await setDisplay(page, "small", "dark");
+  await saveScreenshot(page, "tasks-small-dark");
 });

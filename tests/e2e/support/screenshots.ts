@@ -1,9 +1,9 @@
 import { mkdir } from "node:fs/promises";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 
-export const VIEWPORTS = {
+const VIEWPORTS = {
   small: { width: 360, height: 640 },
   phone: { width: 393, height: 852 },
   tabletPortrait: { width: 820, height: 1180 },
@@ -13,8 +13,20 @@ export const VIEWPORTS = {
 // A spinner or a waveform never settles.
 const MAX_FRAME_COUNT = 8;
 
-/** Writes screenshots/NAME.png once two consecutive frames are equal. */
+export async function setDisplay(
+  page: Page,
+  viewportName: keyof typeof VIEWPORTS,
+  colorScheme: "light" | "dark" = "light",
+) {
+  await page.setViewportSize(VIEWPORTS[viewportName]);
+  await page.emulateMedia({ colorScheme });
+}
+
+/** Writes screenshots/NAME.png once images have loaded and two consecutive frames are equal. */
 export async function saveScreenshot(page: Page, name: string) {
+  await expect(
+    page.getByLabel("Preparing picture").or(page.getByText("Opening the page")),
+  ).toHaveCount(0);
   let frame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
     const previousFrame = frame;
