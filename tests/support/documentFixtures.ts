@@ -1,7 +1,10 @@
+import { constants, deflateRawSync } from "node:zlib";
+
+import { PDFDocument } from "@cantoo/pdf-lib";
 import { mapValues } from "es-toolkit";
 import { strToU8, zipSync } from "fflate";
-import { PDFDocument, PDFHexString } from "pdf-lib";
 
+import { BYTES_PER_MEGABYTE } from "../../domain/limits";
 import { openPdfRenderer } from "../../functions/src/processing/documents/pdfRenderer";
 
 /** An A4 page with a text layer, a JPEG that fills it, or both. */
@@ -23,14 +26,37 @@ export async function buildPdf(
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
-/** pdf-lib cannot encrypt. A reader stops at this dictionary, which the empty password fails. */
 export function buildPasswordProtectedPdf(): Promise<Buffer> {
-  return buildPdf([{ text: "Statement" }], ({ context }) => {
-    const hash = PDFHexString.of("ab".repeat(32));
-    context.trailerInfo.ID = context.obj([hash, hash]);
-    context.trailerInfo.Encrypt = context.register(
-      context.obj({ Filter: "Standard", V: 1, R: 2, O: hash, U: hash, P: -1 }),
-    );
+  return buildPdf([{ text: "Statement" }], (pdf) => pdf.encrypt({ userPassword: "secret" }));
+}
+
+/** Returns one page with more than `textLength` characters of tiny print. */
+export function buildLongTextPdf(textLength: number): Promise<Buffer> {
+  const lineLength = 2_000;
+  return buildPdf([{ text: "a" }], (pdf) => {
+    const { node } = pdf.getPage(0);
+    const [fontName] = node.normalizedEntries().Font.keys();
+    const line = `BT ${fontName} 0.1 Tf 60 700 Td (${"a".repeat(lineLength)}) Tj ET\n`;
+    const content = pdf.context.flateStream(line.repeat(Math.ceil(textLength / lineLength)));
+    node.addContentStream(pdf.context.register(content));
+  });
+}
+
+/** Returns one page with a content stream of spaces, a thousand times the size of the file. */
+export function buildHighlyCompressedPdf(streamMegabytes: number): Promise<Buffer> {
+  const zlibHeader = Buffer.from([0x78, 0x9c]);
+  // A flushed block is not final, so it can be repeated.
+  const block = deflateRawSync(Buffer.alloc(BYTES_PER_MEGABYTE, " "), {
+    finishFlush: constants.Z_FULL_FLUSH,
+  });
+  const bytes = Buffer.concat([
+    zlibHeader,
+    ...Array(streamMegabytes).fill(block),
+    deflateRawSync(""),
+  ]);
+  return buildPdf([{ text: "a" }], (pdf) => {
+    const content = pdf.context.stream(bytes, { Filter: "FlateDecode" });
+    pdf.getPage(0).node.addContentStream(pdf.context.register(content));
   });
 }
 

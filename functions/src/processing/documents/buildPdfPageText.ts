@@ -22,10 +22,7 @@ const MAX_LINE_SPACING = 2.4;
 const MIN_PARAGRAPH_SPACING = 1.3;
 
 /** Returns a page's text with a span for each line, and a blank line between paragraphs. */
-export function buildPdfPageText(
-  { contentRuns, formValues }: PageRuns,
-  viewport: PageViewport,
-): PageText {
+export function buildPdfPageText({ contentRuns, formValues, viewport }: PageRuns): PageText {
   const lines = groupIntoLines(contentRuns);
   for (const value of formValues) insertFormValue(lines, value);
   const paragraphStarts = findParagraphStarts(lines);

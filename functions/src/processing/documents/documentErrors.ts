@@ -34,6 +34,13 @@ export function createDamagedError(cause: unknown): UnreadableFileError {
   );
 }
 
+export function createTooComplexError(exceededLimit: string): UnreadableFileError {
+  return createOverLimitError(
+    `parsing exceeds ${exceededLimit}`,
+    "This PDF unpacks to more than Tuckaway can read.",
+  );
+}
+
 export function validatePageCount(pageCount: number): void {
   if (pageCount <= MAX_DOCUMENT_PAGE_COUNT) return;
   throw createOverLimitError(

@@ -9,6 +9,8 @@ import {
 import { DOCX_MIME, PDF_MIME, TXT_MIME } from "../../../../domain/media";
 import {
   buildDocx,
+  buildHighlyCompressedPdf,
+  buildLongTextPdf,
   buildParagraphXml,
   buildPasswordProtectedPdf,
   buildPdf,
@@ -34,16 +36,6 @@ function buildDocxDeclaringSize(sizeBytes: number) {
   const docx = buildTextDocx("Letter");
   docx.writeUInt32LE(sizeBytes, docx.lastIndexOf("PK\x01\x02") + 24);
   return docx;
-}
-
-function buildOverlongPdf() {
-  return buildPdf([{ text: "a" }], (pdf) => {
-    const { node } = pdf.getPage(0);
-    const [fontName] = node.normalizedEntries().Font.keys();
-    const line = `BT ${fontName} 0.1 Tf 60 700 Td (${"a".repeat(2_000)}) Tj ET\n`;
-    const content = pdf.context.flateStream(line.repeat(MAX_DOCUMENT_TEXT_LENGTH / 2_000));
-    node.addContentStream(pdf.context.register(content));
-  });
 }
 
 describe("TXT", () => {
@@ -78,7 +70,8 @@ describe.each([
         "101 scanned pages",
         () => buildPdf(Array(MAX_DOCUMENT_OCR_PAGE_COUNT + 1).fill({})),
       ],
-      ["too much text", "2,000,000 characters", buildOverlongPdf],
+      ["too much text", "2,000,000 characters", () => buildLongTextPdf(MAX_DOCUMENT_TEXT_LENGTH)],
+      ["a 1 GB content stream", "unpacks to more", () => buildHighlyCompressedPdf(1_024)],
     ],
   },
   {

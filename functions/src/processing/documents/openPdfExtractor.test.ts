@@ -1,4 +1,4 @@
-import { degrees, PDFName, PDFString } from "pdf-lib";
+import { degrees, PDFName, PDFString } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 
@@ -24,6 +24,14 @@ describe("text layer", () => {
       { pageIndex: 0, text: "Rent is £950", isUnclear: false },
       { pageIndex: 1, text: "Café: 12 €", isUnclear: false },
     ]);
+  });
+
+  it("reads a file whose password only restricts editing", async () => {
+    const pdf = await buildPdf([{ text: "Statement" }], (document) =>
+      document.encrypt({ ownerPassword: "secret" }),
+    );
+
+    expect(await extractPageTexts(pdf)).toEqual(["Statement"]);
   });
 
   it("gives each line a span and separates paragraphs with a blank line", async () => {
@@ -134,13 +142,16 @@ describe("scanned pages", () => {
     expect(text).toContain("Boiler service on 14 March");
   });
 
-  it("marks a stamped scan past MAX_DOCUMENT_OCR_PAGE_COUNT as unclear", async () => {
+  it.each([
+    ["pages that need OCR", {}, { text: "Scanned copy", isUnclear: true }],
+    ["slides", { text: "Slide" }, { text: expect.stringContaining("Appendix"), isUnclear: false }],
+  ])("applies the OCR limit to a stamped scan after 100 %s", async (_name, page, expected) => {
     const stampedScan = { image: await renderPrintedPage("Appendix"), text: "Scanned copy" };
-    const sparsePages = Array(MAX_DOCUMENT_OCR_PAGE_COUNT).fill({ text: "Slide" });
-    const extractor = await openPdfExtractor(await buildPdf([...sparsePages, stampedScan]));
+    const earlierPages = Array(MAX_DOCUMENT_OCR_PAGE_COUNT).fill(page);
+    const extractor = await openPdfExtractor(await buildPdf([...earlierPages, stampedScan]));
 
-    const unit = await extractor.extractUnit(sparsePages.length).finally(extractor.close);
+    const unit = await extractor.extractUnit(earlierPages.length).finally(extractor.close);
 
-    expect(unit.sections).toMatchObject([{ text: "Scanned copy", isUnclear: true }]);
+    expect(unit.sections).toMatchObject([expected]);
   });
 });

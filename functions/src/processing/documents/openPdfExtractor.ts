@@ -1,14 +1,9 @@
-import type { PDFPageProxy } from "pdfjs-dist";
-
 import type { Extractor } from "../extractor";
 import { createThumbnail } from "../images/createThumbnail";
 import { buildPdfPageText, type PageText } from "./buildPdfPageText";
-import { createDamagedError, validatePageCount } from "./documentErrors";
-import { hasScanSizedImage } from "./hasScanSizedImage";
-import { loadPdf } from "./loadPdf";
+import { openPdfParser } from "./pdfParser";
 import { openPdfRenderer, type PdfRenderer } from "./pdfRenderer";
-import { planPdfOcr, type PagePlan } from "./planPdfOcr";
-import { readPdfRuns } from "./readPdfRuns";
+import { planPdfPages, type PagePlan } from "./planPdfPages";
 
 type ExtractedPage = PageText & { isUnclear: boolean; pageImage: Buffer };
 
@@ -16,17 +11,9 @@ type ExtractedPage = PageText & { isUnclear: boolean; pageImage: Buffer };
 const MIN_OCR_LENGTH_RATIO = 1.2;
 
 export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
-  const pdf = await loadPdf(bytes);
-  let plans: PagePlan[];
-  let renderer: PdfRenderer;
-  try {
-    validatePageCount(pdf.numPages);
-    plans = planPdfOcr(await readPdfRuns(pdf));
-    renderer = await openPdfRenderer(bytes);
-  } catch (error) {
-    await pdf.destroy();
-    throw createDamagedError(error);
-  }
+  const parser = await openPdfParser(bytes);
+  const plans = await planPdfPages(parser).finally(parser.close);
+  const renderer = await openPdfRenderer(bytes);
 
   return {
     unit: "page",
@@ -34,32 +21,27 @@ export async function openPdfExtractor(bytes: Buffer): Promise<Extractor> {
     async extractUnit(pageIndex) {
       const plan = plans[pageIndex];
       if (!plan) throw new RangeError(`pageIndex=${pageIndex} exceeds pageCount=${plans.length}`);
-      const page = await pdf.getPage(pageIndex + 1);
-      const { pageImage, ...content } = await extractPage(renderer, page, plan);
+      const { pageImage, ...content } = await extractPage(renderer, pageIndex, plan);
       return {
         sections: [{ ...content, pageIndex, startSec: null }],
         pageImage,
         thumbnail: pageIndex === 0 ? await createThumbnail(pageImage) : undefined,
       };
     },
-    close: () => pdf.destroy().finally(renderer.close),
+    close: async () => renderer.close(),
   };
 }
 
 async function extractPage(
   renderer: PdfRenderer,
-  page: PDFPageProxy,
+  pageIndex: number,
   plan: PagePlan,
 ): Promise<ExtractedPage> {
-  const pageIndex = page.pageNumber - 1;
-  const viewport = page.getViewport({ scale: 1 });
-  const layerText = buildPdfPageText(plan, viewport);
-  const isSparse = plan.textLayer === "sparse";
-  const needsOcr = plan.textLayer === "missing" || (isSparse && (await hasScanSizedImage(page)));
-  if (!needsOcr || !plan.isOcrAllowed) {
+  const layerText = buildPdfPageText(plan);
+  if (plan.ocr !== "needed") {
     return {
       ...layerText,
-      isUnclear: needsOcr,
+      isUnclear: plan.ocr === "over-limit",
       pageImage: await renderer.renderPage(pageIndex, "display"),
     };
   }
@@ -67,6 +49,7 @@ async function extractPage(
   const pageImage = await renderer.renderPage(pageIndex, "ocr");
   const { recognizePage } = await import("../ocr/recognizePage");
   const recognized = await recognizePage(pageImage);
+  const isSparse = plan.textLayer === "sparse";
   if (isSparse && recognized.text.length < layerText.text.length * MIN_OCR_LENGTH_RATIO) {
     return { ...layerText, isUnclear: recognized.isUnclear, pageImage };
   }

@@ -22,7 +22,9 @@ export type PdfRenderer = {
 export async function openPdfRenderer(bytes: Buffer): Promise<PdfRenderer> {
   // WebAssembly memory never shrinks, so each document gets its own instance.
   const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(bytes);
+  const document = await library.loadDocument(bytes).catch((error: unknown) => {
+    throw createDamagedError(error);
+  });
   document.initializeFormFields();
   return {
     async renderPage(pageIndex, purpose) {

@@ -1,14 +1,15 @@
-import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist";
+import type { PageViewport, PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist";
 import type { TextContent, TextItem } from "pdfjs-dist/types/src/display/api";
 
-import { validateTextLength } from "./documentErrors";
+import { validatePageCount, validateTextLength } from "./documentErrors";
 import type { TextRun } from "./pdfLines";
 import { readPdfFormValues } from "./readPdfFormValues";
 
-export type PageRuns = { contentRuns: TextRun[]; formValues: TextRun[] };
+export type PageRuns = { contentRuns: TextRun[]; formValues: TextRun[]; viewport: PageViewport };
 
 /** Returns each page's text layer. Text is streamed, so that reading stops at the length limit. */
 export async function readPdfRuns(pdf: PDFDocumentProxy): Promise<PageRuns[]> {
+  validatePageCount(pdf.numPages);
   let textLength = 0;
   function countRun(run: TextRun): TextRun {
     textLength += run.text.length;
@@ -21,7 +22,8 @@ export async function readPdfRuns(pdf: PDFDocumentProxy): Promise<PageRuns[]> {
     const page = await pdf.getPage(pageNumber);
     const contentRuns: TextRun[] = [];
     for await (const run of streamContentRuns(page)) contentRuns.push(countRun(run));
-    pages.push({ contentRuns, formValues: (await readPdfFormValues(page)).map(countRun) });
+    const formValues = (await readPdfFormValues(page)).map(countRun);
+    pages.push({ contentRuns, formValues, viewport: page.getViewport({ scale: 1 }) });
   }
   return pages;
 }
