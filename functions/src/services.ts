@@ -16,6 +16,7 @@ export interface ObjectStore {
 export type MailMessage = { to: string; subject: string; text: string; html?: string };
 
 export interface Mailer {
+  /** Rejects with an error that holds nothing of `message`, so that it can be logged. */
   sendMail(message: MailMessage): Promise<void>;
 }
 
@@ -38,4 +39,6 @@ export type FunctionServices = {
   getObjectStore(): ObjectStore;
   getMailer(): Mailer;
   secretNames: { objectStore: string[]; mailer: string[] };
+  /** The number of memories that are processed at once, across all users. */
+  maxProcessingInstanceCount?: number;
 };

@@ -72,7 +72,8 @@ function createServicesFailingFor({ user }: SignedInClient) {
 describe("deleteAccount", () => {
   it("removes all of the caller's data and none of the user whose id is in the request", async () => {
     const [account, otherAccount] = await Promise.all([createAccount(), createAccount()]);
-    await Promise.all([storeUserData(account), storeUserData(otherAccount)]);
+    await storeUserData(account);
+    await storeUserData(otherAccount);
     const otherPaths = await listUserData(otherAccount);
 
     await deleteAccount(account, { ...CONFIRMED_REQUEST, userId: otherAccount.user.uid });

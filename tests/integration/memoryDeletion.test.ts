@@ -2,20 +2,17 @@ import { randomUUID } from "node:crypto";
 
 import { milliseconds } from "date-fns";
 import { range } from "es-toolkit";
-import { Timestamp } from "firebase-admin/firestore";
-import { describe, expect, it } from "vitest";
+import { Timestamp, WriteBatch } from "firebase-admin/firestore";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { connectObjectStore } from "../../dev/backend/objectStoreServer";
 import { COLLECTIONS } from "../../domain/collections";
 import { ABANDONED_UPLOAD_AGE_DAYS } from "../../domain/limits";
 import { TXT_MIME } from "../../domain/media";
+import { purgeMemoryContent } from "../../functions/src/deletion/deleteMemory";
 import { purgeExpiredData } from "../../functions/src/deletion/purgeExpiredData";
-import {
-  deleteQueryResults,
-  PAGE_SIZE,
-  readQueryPages,
-} from "../../functions/src/deletion/queryPages";
 import { saveMediaFile } from "../../functions/src/media/mediaFiles";
+import { deleteQueryResults, handleQueryResults, PAGE_SIZE } from "../../functions/src/queryPages";
 import { functionServices } from "./support/functionServices";
 import {
   createMemory,
@@ -96,6 +93,25 @@ describe("the purge", () => {
     expect(await listMemoryContent(failingMemory)).toEqual([]);
   });
 
+  it("removes nothing of another user's memory with the same id", async () => {
+    const memory = await createMemoryWithContent();
+    const content = await listMemoryContent(memory);
+
+    await purgeMemoryContent(functionServices, { userId: randomUUID(), memoryId: memory.id });
+
+    expect(await listMemoryContent(memory)).toEqual(content);
+  });
+
+  it("deletes expired documents while the object store does not respond", async () => {
+    await deleteAndWaitForTrigger(await createMemory({ status: "ready" }));
+    const expired = await firestore.collection(COLLECTIONS.magicLinks).add({ expiresAt: 0 });
+    const objectStore = { ...connectObjectStore(), listKeys: () => new Promise(() => {}) };
+
+    void purgeExpiredData({ ...functionServices, getObjectStore: () => objectStore });
+
+    await expect.poll(async () => (await expired.get()).exists).toBe(false);
+  });
+
   it.each([COLLECTIONS.magicLinks, COLLECTIONS.rateLimits, COLLECTIONS.reminderDeliveries])(
     "deletes only the expired documents in %s",
     async (collectionName) => {
@@ -160,16 +176,22 @@ describe("a query with more than PAGE_SIZE results", () => {
     return collection.where("userId", "==", userId);
   }
 
-  it("is read in pages", async () => {
-    const pageSizes = [];
+  it("has each result handled once", async () => {
+    const indexes = [];
 
-    for await (const page of readQueryPages(await createResults())) pageSizes.push(page.length);
+    await handleQueryResults(await createResults(), async (document) => {
+      indexes.push(document.get("index"));
+    });
 
-    expect(pageSizes).toEqual([PAGE_SIZE, 1]);
+    expect(indexes.toSorted((first, second) => first - second)).toEqual(range(PAGE_SIZE + 1));
   });
 
-  it("is deleted completely", async () => {
+  // The emulator does not apply the size limit to deletions.
+  it("is deleted completely when an atomic batch would exceed 10 MiB", async () => {
     const query = await createResults();
+    const commit = vi.spyOn(WriteBatch.prototype, "commit");
+    onTestFinished(() => commit.mockRestore());
+    commit.mockRejectedValue(new Error("Transaction too big"));
 
     await deleteQueryResults(query);
 

@@ -11,7 +11,7 @@ import {
   storageEnvironmentSchema,
 } from "../../functions/src/adapters/s3ObjectStore";
 
-// S3 lists and deletes at most 1,000 keys in one request.
+// S3 lists at most 1,000 keys in one request.
 const MULTI_PAGE_KEY_COUNT = 1_001;
 
 const stores = [{ name: "in-memory store", store: createInMemoryObjectStore() }];

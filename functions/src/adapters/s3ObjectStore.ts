@@ -1,9 +1,10 @@
-import { chunk, once } from "es-toolkit";
+import { once } from "es-toolkit";
 import { z } from "zod";
 
+import { runConcurrently } from "../runConcurrently";
 import type { ObjectStore } from "../services";
 
-const MAX_KEYS_PER_DELETE_REQUEST = 1_000;
+const DELETE_CONCURRENCY = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 60_000;
 
@@ -53,8 +54,7 @@ export function createS3ObjectStore(environment: StorageEnvironment): ObjectStor
         if (!Body || !ContentType) throw new Error(`no body or content type for key=${key}`);
         return { bytes: await Body.transformToByteArray(), mime: ContentType };
       } catch (error) {
-        if (error instanceof Error && error.name === "NoSuchKey") return null;
-        throw error;
+        return ignoreMissingKey(error);
       }
     },
 
@@ -70,15 +70,16 @@ export function createS3ObjectStore(environment: StorageEnvironment): ObjectStor
 
     async deleteObjects(keys) {
       const client = await getClient();
-      for (const keyBatch of chunk(keys, MAX_KEYS_PER_DELETE_REQUEST)) {
-        const { Errors } = await client.deleteObjects({
-          ...bucket,
-          Delete: { Objects: keyBatch.map((key) => ({ Key: key })), Quiet: true },
-        });
-        // S3 reports the keys that it could not delete in a successful response.
-        const failure = Errors?.[0];
-        if (failure) throw new Error(`deleting key=${failure.Key} failed: code=${failure.Code}`);
-      }
+      // One request for each key: compatible servers differ in whether they have S3's multi-key
+      // delete, and in which checksum it needs.
+      await runConcurrently(keys, DELETE_CONCURRENCY, async (key) => {
+        await client.deleteObject({ ...bucket, Key: key }).catch(ignoreMissingKey);
+      });
     },
   };
+}
+
+function ignoreMissingKey(error: unknown): null {
+  if (error instanceof Error && error.name === "NoSuchKey") return null;
+  throw error;
 }

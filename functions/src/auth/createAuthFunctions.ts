@@ -20,6 +20,7 @@ import { sendMagicLink } from "./sendMagicLink";
 // These requests only wait on I/O. Most need no sign-in, so maxInstances bounds the cost of a flood.
 const REQUEST_OPTIONS = {
   memory: "512MiB",
+  cpu: 1,
   concurrency: 40,
   maxInstances: 10,
   timeoutSeconds: 30,
@@ -29,6 +30,7 @@ export function createAuthFunctions(services: FunctionServices): Record<string, 
   const { firestore, secretNames } = services;
   const purgeOptions = {
     memory: "512MiB",
+    cpu: 1,
     concurrency: 4,
     // The maximum for an event; the schedule continues a purge that exceeds it.
     timeoutSeconds: 540,

@@ -3,7 +3,7 @@ import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
 import { COLLECTIONS } from "../../../domain/collections";
-import { deleteQueryResults, readQueryPages } from "../deletion/queryPages";
+import { deleteQueryResults, handleQueryResults } from "../queryPages";
 import type { FunctionServices } from "../services";
 import { getDeletionMarkers } from "./deletionMarkers";
 import { ignoreAuthError } from "./ignoreAuthError";
@@ -39,13 +39,7 @@ export async function purgeAccount(services: FunctionServices, userId: string): 
 /** Finishes interrupted purges, and removes what running functions wrote after an earlier purge. */
 export async function resumeAccountPurges(services: FunctionServices): Promise<void> {
   const openMarkers = getDeletionMarkers(services.firestore).where("isPurgeComplete", "==", false);
-  for await (const markers of readQueryPages(openMarkers)) {
-    for (const marker of markers) {
-      await resumePurge(services, marker).catch((error: unknown) =>
-        logger.error("account purge failed", error, { userId: marker.id }),
-      );
-    }
-  }
+  await handleQueryResults(openMarkers, (marker) => resumePurge(services, marker));
 }
 
 async function resumePurge(

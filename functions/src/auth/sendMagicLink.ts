@@ -3,7 +3,6 @@ import { randomBytes } from "node:crypto";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import type { Firestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
-import { z } from "zod";
 
 import { buildLandingPageUrl, type MagicLinkRequest } from "../../../domain/account";
 import { MAGIC_LINK_LIFETIME_MIN, MAX_MAGIC_LINKS_PER_HOUR } from "../../../domain/limits";
@@ -14,9 +13,6 @@ import { computeHash, getMagicLinkReference, type MagicLink } from "./magicLinks
 
 /** Across all addresses. A mobile network puts many users behind one IP address. */
 export const MAX_MAGIC_LINKS_PER_IP_PER_HOUR = 60;
-
-// The rest of an SMTP error quotes the recipient.
-const loggedSmtpErrorSchema = z.object({ code: z.string(), responseCode: z.number().optional() });
 
 /** Never looks the account up, so known and unknown addresses get the same response and timing. */
 export async function sendMagicLink(
@@ -56,7 +52,7 @@ async function enforceHourlyLimit(
 }
 
 function throwMailRefusal(error: unknown): never {
-  logger.error("magic link delivery failed", { ...loggedSmtpErrorSchema.safeParse(error).data });
+  logger.error("magic link delivery failed", error);
   throw createRefusal(
     "unavailable",
     "SMTP delivery failed",

@@ -2,11 +2,10 @@ import { FieldValue, type Firestore } from "firebase-admin/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import { redactMemoryFromAnswers } from "../ask/redactAnswers";
-import { deleteMemoryChunks } from "../chunks/memoryChunks";
 import { buildObjectPrefix } from "../media/objectKeys";
 import { getMemoryReference, queryByMemory, type MemoryKey } from "../memoryDocuments";
+import { deleteQueryResults, PAGE_SIZE } from "../queryPages";
 import type { FunctionServices } from "../services";
-import { deleteQueryResults, PAGE_SIZE } from "./queryPages";
 
 const MEMORY_CONTENT_COLLECTIONS = [
   COLLECTIONS.textParts,
@@ -45,9 +44,13 @@ export async function purgeMemoryContent(
   await objectStore.deleteObjects(await objectStore.listKeys(buildObjectPrefix(key)));
 }
 
+export function deleteChunks(firestore: Firestore, key: MemoryKey): Promise<void> {
+  return deleteQueryResults(queryByMemory(firestore, COLLECTIONS.chunks, key));
+}
+
 /** Removes what the owner could still see of the memory: in Ask, in old answers and on tasks. */
 async function detachMemory(firestore: Firestore, key: MemoryKey): Promise<void> {
-  await deleteMemoryChunks(firestore, key.memoryId);
+  await deleteChunks(firestore, key);
   await redactMemoryFromAnswers(firestore, key.userId, key.memoryId);
   await unlinkTasks(firestore, key);
 }

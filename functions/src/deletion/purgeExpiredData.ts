@@ -1,12 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { limitAsync } from "es-toolkit";
-import {
-  FieldValue,
-  Timestamp,
-  type Query,
-  type QueryDocumentSnapshot,
-} from "firebase-admin/firestore";
+import { FieldValue, Timestamp, type QueryDocumentSnapshot } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
 import { COLLECTIONS } from "../../../domain/collections";
@@ -15,11 +9,10 @@ import { deleteMediaFile } from "../media/mediaFiles";
 import { getMemoryReference, type MemoryKey } from "../memoryDocuments";
 import { PROCESSING_TIMEOUT_SEC } from "../processing/processingRun";
 import { MAX_ATTEMPT_COUNT, processMemory } from "../processing/processMemory";
+import { deleteQueryResults, handleQueryResults } from "../queryPages";
 import type { FunctionServices } from "../services";
 import { completeMemoryDeletion } from "./deleteMemory";
-import { deleteQueryResults, readQueryPages } from "./queryPages";
 
-const ITEM_CONCURRENCY = 8;
 const EXPIRING_COLLECTIONS = [
   COLLECTIONS.magicLinks,
   COLLECTIONS.rateLimits,
@@ -37,18 +30,19 @@ export async function purgeExpiredData(
     deleteExpiredDocuments,
     deleteAbandonedUploads,
   };
-  for (const [stepName, runStep] of Object.entries(steps)) {
-    await runStep(services, now).catch((error) =>
-      logger.error(`purge step=${stepName} failed`, error),
-    );
-  }
+  // Concurrent, so that a step which waits on the object store cannot use up the others' time.
+  await Promise.all(
+    Object.entries(steps).map(([stepName, runStep]) =>
+      runStep(services, now).catch((error) => logger.error(`purge step=${stepName} failed`, error)),
+    ),
+  );
 }
 
 function purgeDeletedMemories(services: FunctionServices): Promise<void> {
   const tombstones = services.firestore
     .collection(COLLECTIONS.memories)
     .where("purgeStatus", "==", "pending");
-  return handleEachResult(tombstones, (tombstone) =>
+  return handleQueryResults(tombstones, (tombstone) =>
     completeMemoryDeletion(services, getMemoryKey(tombstone)),
   );
 }
@@ -59,7 +53,7 @@ function failStuckMemories(services: FunctionServices, now: number): Promise<voi
     .collection(COLLECTIONS.memories)
     .where("status", "==", "processing")
     .where("serverUpdatedAt", "<", Timestamp.fromMillis(now - PROCESSING_TIMEOUT_SEC * 1000));
-  return handleEachResult(stuckMemories, (memory) =>
+  return handleQueryResults(stuckMemories, (memory) =>
     // Stands in for the task's last delivery, which records the failure and does no work.
     processMemory(services, {
       key: getMemoryKey(memory),
@@ -81,7 +75,7 @@ function deleteAbandonedUploads(services: FunctionServices, now: number): Promis
   const uncheckedUploads = services.firestore
     .collection(COLLECTIONS.mediaFiles)
     .where("abandonmentCheckAt", "<=", now);
-  return handleEachResult(uncheckedUploads, async (upload) => {
+  return handleQueryResults(uncheckedUploads, async (upload) => {
     const { id: fileId, userId, memoryId } = mediaFileSchema.parse(upload.data());
     const memory = await getMemoryReference(services.firestore, memoryId).get();
     if (memory.get("userId") === userId && memory.get("mediaIds")?.includes(fileId)) {
@@ -90,22 +84,6 @@ function deleteAbandonedUploads(services: FunctionServices, now: number): Promis
       await deleteMediaFile(services, { userId, memoryId, fileId });
     }
   });
-}
-
-async function handleEachResult(
-  query: Query,
-  handleDocument: (document: QueryDocumentSnapshot) => Promise<void>,
-): Promise<void> {
-  const handleWithinLimit = limitAsync(handleDocument, ITEM_CONCURRENCY);
-  for await (const documents of readQueryPages(query)) {
-    await Promise.all(
-      documents.map((document) =>
-        handleWithinLimit(document).catch((error) =>
-          logger.error(`purge failed for path=${document.ref.path}`, error),
-        ),
-      ),
-    );
-  }
 }
 
 function getMemoryKey(memory: QueryDocumentSnapshot): MemoryKey {

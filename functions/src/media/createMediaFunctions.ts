@@ -10,8 +10,9 @@ export function createMediaFunctions(services: FunctionServices): Record<string,
         // Requests carry a bearer token and no cookies, so their origin grants nothing.
         cors: true,
         secrets: services.secretNames.objectStore,
-        // The runtime buffers each body, of up to 32 MB, and briefly holds it twice.
-        memory: "1GiB",
+        // The runtime buffers each body, of up to 32 MB, briefly holds it twice, and decodes a text
+        // body to a string of up to twice that size.
+        memory: "2GiB",
         cpu: 1,
         concurrency: 10,
         // Allows 25 MB at 400 kbit/s.

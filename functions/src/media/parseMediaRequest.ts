@@ -1,8 +1,9 @@
+import { attempt } from "es-toolkit";
 import type { Request } from "firebase-functions/https";
 import { z } from "zod";
 
 import { UserFacingError } from "../../../domain/errors";
-import { BYTES_PER_MEGABYTE, MAX_FILE_SIZE_BYTES } from "../../../domain/limits";
+import { assertFileSize } from "../../../domain/fileSize";
 import { buildPageImageFileId, mediaMimeSchema, THUMBNAIL_FILE_ID } from "../../../domain/media";
 import { idSchema } from "../../../domain/record";
 import type { Upload } from "./mediaFiles";
@@ -38,14 +39,8 @@ export function requireUnreservedFileId(fileId: string): void {
 
 export function parseUpload(request: Request): Upload {
   const bytes = request.rawBody ?? Buffer.alloc(0);
-  if (bytes.length > MAX_FILE_SIZE_BYTES) {
-    throw new MediaRequestError(
-      413,
-      `sizeBytes=${bytes.length} exceeds MAX_FILE_SIZE_BYTES=${MAX_FILE_SIZE_BYTES}`,
-      `This file is ${Math.ceil(bytes.length / BYTES_PER_MEGABYTE)} MB. ` +
-        `Files can be up to ${MAX_FILE_SIZE_BYTES / BYTES_PER_MEGABYTE} MB.`,
-    );
-  }
+  const [sizeError] = attempt<void, UserFacingError>(() => assertFileSize(bytes.length));
+  if (sizeError) throw new MediaRequestError(413, sizeError.message, sizeError.userMessage);
   const mime = mediaMimeSchema.safeParse(request.get("content-type")?.split(";")[0]);
   if (!mime.success) {
     throw new MediaRequestError(

@@ -2,8 +2,8 @@ import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import type { TextSection } from "../../../domain/textSection";
-import { deleteQueryResults } from "../deletion/queryPages";
 import { queryByMemory, type MemoryKey } from "../memoryDocuments";
+import { deleteQueryResults } from "../queryPages";
 
 // A Firestore document holds 1 MiB.
 const MAX_CHECKPOINT_BYTES = 1_000_000;

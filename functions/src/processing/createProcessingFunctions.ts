@@ -8,7 +8,11 @@ import { PROCESSING_TIMEOUT_SEC } from "./processingRun";
 import { MAX_ATTEMPT_COUNT, processMemory } from "./processMemory";
 import { handleCorrectionChange, handleMemoryChange } from "./triggers";
 
-const MAX_PROCESSING_INSTANCE_COUNT = 20;
+const DEFAULT_MAX_INSTANCE_COUNT = 20;
+
+// The attempts span 30 s, which outlasts a cold start or a brief outage. Later deliveries only record
+// the failure, and span 20 minutes in case Firestore is what failed.
+const RETRY_CONFIG = { maxAttempts: MAX_ATTEMPT_COUNT + 5, minBackoffSeconds: 10 };
 
 const TRIGGER_OPTIONS = {
   memory: "512MiB",
@@ -19,6 +23,7 @@ const TRIGGER_OPTIONS = {
 } as const;
 
 export function createProcessingFunctions(services: FunctionServices): Record<string, unknown> {
+  const maxInstances = services.maxProcessingInstanceCount ?? DEFAULT_MAX_INSTANCE_COUNT;
   return {
     onMemoryWritten: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: `${COLLECTIONS.memories}/{memoryId}` },
@@ -47,9 +52,9 @@ export function createProcessingFunctions(services: FunctionServices): Record<st
         cpu: 2,
         concurrency: 1,
         timeoutSeconds: PROCESSING_TIMEOUT_SEC,
-        maxInstances: MAX_PROCESSING_INSTANCE_COUNT,
-        rateLimits: { maxConcurrentDispatches: MAX_PROCESSING_INSTANCE_COUNT },
-        retryConfig: { maxAttempts: MAX_ATTEMPT_COUNT + 1, minBackoffSeconds: 2 },
+        maxInstances,
+        rateLimits: { maxConcurrentDispatches: maxInstances },
+        retryConfig: RETRY_CONFIG,
       },
       ({ data, id, retryCount }) =>
         processMemory(services, { key: data, taskId: id, retryCount, deliveredAt: Date.now() }),

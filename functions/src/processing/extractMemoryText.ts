@@ -8,12 +8,12 @@ import type { TextSection } from "../../../domain/textSection";
 import { sliceText } from "../../../domain/truncateText";
 import { buildObjectKey } from "../media/objectKeys";
 import { updateMemory, type MemoryKey } from "../memoryDocuments";
+import { runConcurrently } from "../runConcurrently";
 import type { FunctionServices, ObjectStore } from "../services";
 import { deleteCheckpoints, readCheckpoints, writeCheckpoint } from "./checkpoints";
 import type { ExtractedUnit, Extractor } from "./extractor";
 import { openExtractor } from "./openExtractor";
 import type { ProcessingRun } from "./processingRun";
-import { runConcurrently } from "./runConcurrently";
 import { splitSection } from "./splitSection";
 import { buildTextParts, writeTextPart } from "./textParts";
 

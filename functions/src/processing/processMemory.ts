@@ -2,8 +2,8 @@ import * as logger from "firebase-functions/logger";
 
 import { UserFacingError } from "../../../domain/errors";
 import type { Memory } from "../../../domain/memory";
-import { deleteMemoryChunks, replaceMemoryChunks } from "../chunks/memoryChunks";
-import { purgeMemoryContent } from "../deletion/deleteMemory";
+import { replaceMemoryChunks } from "../chunks/memoryChunks";
+import { deleteChunks, purgeMemoryContent } from "../deletion/deleteMemory";
 import type { FunctionServices } from "../services";
 import { extractMemoryText } from "./extractMemoryText";
 import { MissingFileError } from "./mediaErrors";
@@ -48,7 +48,7 @@ async function processLatestRevision(
       retryCount < MAX_ATTEMPT_COUNT
         ? await runNextStep(services, run, memory)
         : buildInterruptedOutcome(memory);
-    if (outcome?.status === "failed") await deleteMemoryChunks(services.firestore, memory.id);
+    if (outcome?.status === "failed") await deleteChunks(services.firestore, run.key);
     if (outcome && (await run.finish(memory.revision, outcome))) return;
   }
 }

@@ -1,7 +1,6 @@
 import { onSchedule } from "firebase-functions/scheduler";
 
 import type { FunctionServices } from "../services";
-import { dispatchReminders } from "./dispatchReminders";
 
 export function createReminderFunctions(services: FunctionServices): Record<string, unknown> {
   return {
@@ -9,12 +8,17 @@ export function createReminderFunctions(services: FunctionServices): Record<stri
       {
         schedule: "every 5 minutes",
         memory: "512MiB",
+        cpu: 1,
         timeoutSeconds: 280,
         maxInstances: 1,
         concurrency: 1,
         secrets: services.secretNames.mailer,
       },
-      () => dispatchReminders(services, Date.now()),
+      async () => {
+        // Imported on first use, to keep date-fns out of every other function's cold start.
+        const { dispatchReminders } = await import("./dispatchReminders");
+        await dispatchReminders(services, Date.now());
+      },
     ),
   };
 }

@@ -6,6 +6,7 @@ import { COLLECTIONS } from "../../../domain/collections";
 import { getReminder, type Reminder } from "../../../domain/reminder";
 import { REMINDER_OFFSETS_MIN, taskSchema, type Task } from "../../../domain/task";
 import { userProfileSchema } from "../../../domain/userProfile";
+import { handleQueryResults } from "../queryPages";
 import type { FunctionServices } from "../services";
 import { buildReminderMessage } from "./buildReminderMessage";
 
@@ -16,24 +17,15 @@ const LOOKBACK_MINUTES = 30;
 export async function dispatchReminders(services: FunctionServices, now: number): Promise<void> {
   for (const remindOffsetMin of REMINDER_OFFSETS_MIN) {
     const latestDueAt = addMinutes(now, remindOffsetMin);
-    const snapshot = await services.firestore
+    const dueTasks = services.firestore
       .collection(COLLECTIONS.tasks)
       .where("done", "==", false)
       .where("remindOffsetMin", "==", remindOffsetMin)
       .where("dueAt", ">", subMinutes(latestDueAt, LOOKBACK_MINUTES).getTime())
-      .where("dueAt", "<=", latestDueAt.getTime())
-      .get();
-    for (const document of snapshot.docs) {
-      try {
-        await dispatchReminder(services, taskSchema.parse(document.data()), now);
-      } catch (error) {
-        // A mail server's message can quote the address or the subject.
-        logger.error("reminder e-mail failed", {
-          taskId: document.id,
-          errorName: error instanceof Error && error.name,
-        });
-      }
-    }
+      .where("dueAt", "<=", latestDueAt.getTime());
+    await handleQueryResults(dueTasks, async (document) =>
+      dispatchReminder(services, taskSchema.parse(document.data()), now),
+    );
   }
 }
 
