@@ -15,7 +15,7 @@ import {
   buildPasswordProtectedPdf,
   buildPdf,
 } from "../../../../tests/support/documentFixtures";
-import { extractDocument } from "../../../../tests/support/extractDocument";
+import { extractMedia } from "../../../../tests/support/extractMedia";
 import { openDocumentExtractor } from "./openDocumentExtractor";
 
 const OVERLONG_TEXT = "a".repeat(MAX_DOCUMENT_TEXT_LENGTH + 1);
@@ -44,13 +44,13 @@ describe("TXT", () => {
     ["Windows", "\uFEFFCafé £4\r\nTea €2\r\n"],
     ["decomposed", "Cafe\u0301 £4\rTea €2"],
   ])("reads %s UTF-8 text", async (_name, content) => {
-    const { sections } = await extractDocument(Buffer.from(content), TXT_MIME);
+    const { sections } = await extractMedia(Buffer.from(content), TXT_MIME);
 
     expect(sections).toMatchObject([{ text: "Café £4\nTea €2", pageIndex: null }]);
   });
 
   it("accepts exactly MAX_DOCUMENT_TEXT_LENGTH characters", async () => {
-    const { sections } = await extractDocument(Buffer.from(OVERLONG_TEXT.slice(1)), TXT_MIME);
+    const { sections } = await extractMedia(Buffer.from(OVERLONG_TEXT.slice(1)), TXT_MIME);
 
     expect(sections.map(({ text }) => text).join("")).toHaveLength(MAX_DOCUMENT_TEXT_LENGTH);
   });

@@ -5,12 +5,12 @@ import { describe, expect, it } from "vitest";
 import { MAX_DOCUMENT_OCR_PAGE_COUNT } from "../../../../domain/limits";
 import { PDF_MIME } from "../../../../domain/media";
 import { buildPdf, renderPrintedPage } from "../../../../tests/support/documentFixtures";
-import { extractDocument } from "../../../../tests/support/extractDocument";
+import { extractMedia } from "../../../../tests/support/extractMedia";
 import { recognizePage } from "../ocr/recognizePage";
 import { openPdfExtractor } from "./openPdfExtractor";
 
 async function extractPageTexts(pdf: Buffer) {
-  const { sections } = await extractDocument(pdf, PDF_MIME);
+  const { sections } = await extractMedia(pdf, PDF_MIME);
   return sections.map((section) => section.text);
 }
 
@@ -18,7 +18,7 @@ describe("text layer", () => {
   it("returns each page's text with its page index", async () => {
     const pdf = await buildPdf([{ text: "Rent is £950" }, { text: "Café: 12 €" }]);
 
-    const { sections } = await extractDocument(pdf, PDF_MIME);
+    const { sections } = await extractMedia(pdf, PDF_MIME);
 
     expect(sections).toMatchObject([
       { pageIndex: 0, text: "Rent is £950", isUnclear: false },
@@ -37,7 +37,7 @@ describe("text layer", () => {
   it("gives each line a span and separates paragraphs with a blank line", async () => {
     const text = "Dear parent,\n\nThe trip is on Friday\nand costs 40.";
 
-    const { sections } = await extractDocument(await buildPdf([{ text }]), PDF_MIME);
+    const { sections } = await extractMedia(await buildPdf([{ text }]), PDF_MIME);
 
     expect(sections[0].text).toBe(text);
     expect(sections[0].spans.map(({ start, end }) => text.slice(start, end))).toEqual(
@@ -60,7 +60,7 @@ describe("text layer", () => {
       document.getPage(0).setRotation(degrees(angle)),
     );
 
-    const { units, sections } = await extractDocument(pdf, PDF_MIME);
+    const { units, sections } = await extractMedia(pdf, PDF_MIME);
 
     const image = sharp(units[0].pageImage);
     const { width, height } = await image.metadata();
@@ -82,7 +82,7 @@ it("draws text whose font is neither embedded nor installed", async () => {
     node.addContentStream(context.register(context.stream("BT /F1 40 Tf 60 700 Td (Rent) Tj ET")));
   });
 
-  const { units } = await extractDocument(pdf, PDF_MIME);
+  const { units } = await extractMedia(pdf, PDF_MIME);
 
   expect((await recognizePage(units[0].pageImage)).text).toContain("Rent");
 });
