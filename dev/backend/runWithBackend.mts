@@ -66,6 +66,11 @@ const exitCode = await runCommand(
     `--log-verbosity=${process.env.EMULATOR_LOG_VERBOSITY ?? "QUIET"}`,
     `${command} ${quote(commandArguments)}`,
   ],
-  { PUBLIC_FUNCTIONS_URL: buildFunctionsBaseUrl(publicHost) },
+  {
+    PUBLIC_FUNCTIONS_URL: buildFunctionsBaseUrl(publicHost),
+    // Each parallel trigger is a process; the default of 50 starves a small machine.
+    FUNCTIONS_EMULATOR_PARALLEL: "4",
+    FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+  },
 );
 process.exit(exitCode);

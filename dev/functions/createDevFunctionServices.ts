@@ -24,6 +24,8 @@ export function createDevFunctionServices(): FunctionServices {
       parseSettings({ PUBLIC_FUNCTIONS_URL: buildFunctionsBaseUrl(LOOPBACK_HOST), ...process.env }),
     getObjectStore: connectObjectStore,
     getMailer: once(() => createSmtpMailer(smtpUrl, "Tuckaway <hello@tuckaway.test>")),
+    // The emulator starts a process, with its own copy of the models, for each concurrent run.
+    maxProcessingInstanceCount: 2,
     secretNames: { objectStore: [], mailer: [] },
   };
 }
