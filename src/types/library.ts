@@ -60,7 +60,13 @@ export interface MemoryService {
   createNote(note: NewNote): Promise<void>;
   createMediaMemory(memory: NewMediaMemory): Promise<void>;
   editMemory(memoryId: string, edit: MemoryEdit): Promise<void>;
-  correctSection(memoryId: string, sectionIndex: number, text: string): Promise<void>;
+  /** `baseText` is the text that the editor opened with; a change made since then is kept too. */
+  correctSection(
+    memoryId: string,
+    sectionIndex: number,
+    text: string,
+    baseText?: string,
+  ): Promise<void>;
   retryMemory(memoryId: string): Promise<void>;
   /** Also clears `memoryId` on the memory's tasks. */
   deleteMemory(memoryId: string): Promise<void>;

@@ -53,7 +53,7 @@ function CorrectionEditor({
   });
   const controls = useEditorSubmit({
     form,
-    saveValues: ({ text }) => memories.correctSection(memory.id, sectionIndex, text),
+    saveValues: ({ text }) => memories.correctSection(memory.id, sectionIndex, text, section?.text),
   });
   return (
     <EditorLayout title="Correct the text" {...controls}>

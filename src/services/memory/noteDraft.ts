@@ -1,9 +1,11 @@
+import { Mutex } from "async-mutex";
 import { z } from "zod";
 
 import { areaSchema } from "../../../domain/area";
 import type { Memory } from "../../../domain/memory";
 import type { MemoryEdit, MemoryService } from "../../types/library";
 import type { KeyValueStore } from "../../types/storage";
+import { writeValues } from "../sync/writeValues";
 import { buildUserPath, NOTE_DRAFTS_SEGMENT } from "../userStorage";
 
 const noteValuesSchema = z.object({ title: z.string(), body: z.string(), area: areaSchema });
@@ -35,6 +37,9 @@ type NoteDraftStoreOptions = {
   editedMemoryId: string | null;
 };
 
+// `writeValues` reads before it writes, so a later read or deletion could otherwise overtake it.
+const draftMutex = new Mutex();
+
 export function createNoteDraftStore({
   keyValueStore,
   memories,
@@ -44,7 +49,7 @@ export function createNoteDraftStore({
   const key = buildUserPath(userId, NOTE_DRAFTS_SEGMENT, editedMemoryId ?? "new");
   return {
     async readDraft() {
-      const json = await keyValueStore.getItem(key);
+      const json = await draftMutex.runExclusive(() => keyValueStore.getItem(key));
       if (json === null) return null;
       const draft = noteDraftSchema.parse(JSON.parse(json));
       // The app can be killed between saving a new note and deleting its draft.
@@ -54,8 +59,9 @@ export function createNoteDraftStore({
       await keyValueStore.removeItem(key);
       return null;
     },
-    writeDraft: (draft) => keyValueStore.setItem(key, JSON.stringify(draft)),
-    deleteDraft: () => keyValueStore.removeItem(key),
+    writeDraft: (draft) =>
+      draftMutex.runExclusive(() => writeValues(keyValueStore, [[key, JSON.stringify(draft)]])),
+    deleteDraft: () => draftMutex.runExclusive(() => keyValueStore.removeItem(key)),
   };
 }
 
