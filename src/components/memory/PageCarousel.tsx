@@ -44,7 +44,7 @@ export function PageCarousel(props: PageCarouselProps): ReactNode {
             icon="expand-outline"
             label="Zoom in"
             fill="card"
-            style={styles.zoomButton}
+            style={[styles.zoomButton, { boxShadow: `0 1px 4px ${colors.scrim}` }]}
             onPress={onZoom}
           />
         </View>

@@ -5,7 +5,7 @@ import { EmptyState } from "../../components/base/EmptyState";
 import { LoadingState } from "../../components/base/LoadingState";
 import { MarkedImage } from "../../components/memory/MarkedImage";
 import { usePageImageUri } from "../../hooks/memory/useMediaUris";
-import { findLineMarks } from "../../services/memory/highlightRanges";
+import { findFocusRegion, findLineMarks } from "../../services/memory/highlightRanges";
 import type { Highlight } from "../../types/highlight";
 import type { MemoryContent } from "../../types/memoryIndex";
 
@@ -35,6 +35,13 @@ export function PageImage({
   if (!uri) return <LoadingState message="Opening the page" />;
   const marks = findLineMarks(content.memoryText, highlights, pageIndex);
   return (
-    <MarkedImage uri={uri} label={`Page ${pageIndex + 1}`} marks={marks} isZoomable={isZoomable} />
+    <MarkedImage
+      key={uri}
+      uri={uri}
+      label={`Page ${pageIndex + 1}`}
+      marks={marks}
+      focusRegion={isZoomable ? null : findFocusRegion(content.memoryText, marks, pageIndex)}
+      isZoomable={isZoomable}
+    />
   );
 }

@@ -4,7 +4,7 @@ import {
   type PositionedSection,
 } from "../../../domain/memoryText";
 import type { TextRange } from "../../../domain/textSection";
-import type { Highlight, LineMark } from "../../types/highlight";
+import type { Highlight, LineMark, PageRegion } from "../../types/highlight";
 import type { MemoryTarget } from "../../types/navigation";
 import { findMatchRanges } from "../search/findMatchRanges";
 
@@ -48,4 +48,28 @@ export function findLineMarks(
         return { quad, isActive: lineHighlights.some(({ isActive }) => isActive) };
       });
     });
+}
+
+/** Returns the active marks' rows at the width of the page's text; null without an active mark. */
+export function findFocusRegion(
+  { sections }: MemoryText,
+  marks: LineMark[],
+  pageIndex: number,
+): PageRegion | null {
+  const yValues = marks.flatMap(({ quad, isActive }) => (isActive ? quad.map(([, y]) => y) : []));
+  if (yValues.length === 0) return null;
+  const xValues = sections
+    .filter((section) => section.pageIndex === pageIndex)
+    .flatMap(({ spans }) => spans.flatMap(({ quad }) => quad?.map(([x]) => x) ?? []));
+  const [left, right] = computeExtent(xValues);
+  const [top, bottom] = computeExtent(yValues);
+  return { left, right, top, bottom };
+}
+
+function computeExtent(values: number[]): [min: number, max: number] {
+  // Spreading a dense page's values into Math.min could exceed the argument limit.
+  return [
+    values.reduce((min, value) => Math.min(min, value)),
+    values.reduce((max, value) => Math.max(max, value)),
+  ];
 }
