@@ -16,7 +16,9 @@ import {
 } from "../stores/feedbackStore";
 import { MAX_CONTENT_WIDTH, radii, spacing } from "../theme/tokens";
 
-const TOAST_DURATION_MS = 6_000;
+const TOAST_BASE_DURATION_MS = 2_000;
+const TOAST_ACTION_DURATION_MS = 3_500;
+const TOAST_MS_PER_CHARACTER = 60;
 
 /**
  * Shows the current toast and confirmation above `children`. They can quote a memory, so both wait
@@ -48,10 +50,16 @@ function ToastBar({ message, action }: Toast): ReactNode {
     // Snackbar is a live region, which only Android has.
     if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+  const durationMs =
+    TOAST_BASE_DURATION_MS +
+    message.length * TOAST_MS_PER_CHARACTER +
+    (action ? TOAST_ACTION_DURATION_MS : 0);
   return (
     <Snackbar
       visible
-      duration={TOAST_DURATION_MS}
+      duration={durationMs}
+      // Without an action, presses reach the control underneath, such as the question field.
+      pointerEvents={action ? "box-none" : "none"}
       action={action}
       onDismiss={dismissToast}
       wrapperStyle={[styles.toastWrapper, { bottom: Math.max(keyboardHeight, TAB_BAR_HEIGHT) }]}

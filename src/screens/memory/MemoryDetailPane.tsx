@@ -10,6 +10,7 @@ import { ScreenHeader } from "../../components/base/ScreenHeader";
 import { SheetModal } from "../../components/base/SheetModal";
 import { useHighlights } from "../../hooks/memory/useHighlights";
 import { useMemoryActions } from "../../hooks/memory/useMemoryActions";
+import { dismissToast } from "../../stores/feedbackStore";
 import { spacing } from "../../theme/tokens";
 import type { MemoryContent } from "../../types/memoryIndex";
 import type { MemoryTarget } from "../../types/navigation";
@@ -51,6 +52,11 @@ function MemoryDetail({
   const isPassageMissing =
     Boolean(target.passage?.quote) && memoryText.sections.length > 0 && !cursor.activeHighlight;
 
+  function openMenu(): void {
+    dismissToast();
+    setIsMenuOpen(true);
+  }
+
   function renderReader(): ReactNode {
     if (isRecordingKind(memory.kind)) return <RecordingReader content={content} cursor={cursor} />;
     if (countPageImages(memory) > 0)
@@ -66,7 +72,7 @@ function MemoryDetail({
           icon="ellipsis-horizontal"
           label="More actions"
           style={styles.lastAction}
-          onPress={() => setIsMenuOpen(true)}
+          onPress={openMenu}
         />
       </ScreenHeader>
       <MemoryStatusNotice memory={memory} style={styles.notice} />
