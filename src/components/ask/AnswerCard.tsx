@@ -9,14 +9,21 @@ import { ActionButton } from "../base/ActionButton";
 import { AnnouncedText } from "../base/AnnouncedText";
 import { HighlightedText } from "../base/HighlightedText";
 import { IconButton } from "../base/IconButton";
-import type { MenuAction } from "../base/MenuRow";
 import { SurfaceCard } from "../base/SurfaceCard";
 import { ThemedText } from "../base/ThemedText";
+
+type AnswerActions = {
+  isSpeaking: boolean;
+  onCopy: () => void;
+  onToggleSpeech: () => void;
+  onMakeTask: () => void;
+};
 
 type AnswerCardProps = {
   answer: string;
   emphasisRanges: TextRange[];
-  actions: MenuAction[];
+  /** Null when every source has been deleted. */
+  actions: AnswerActions | null;
   /** The source chips. */
   children: ReactNode;
 };
@@ -27,25 +34,49 @@ export function AnswerCard({
   actions,
   children,
 }: AnswerCardProps): ReactNode {
+  // A no-break space keeps each citation marker on the line of the word before it.
+  const text = answer.replace(/ (?=\[\d+\])/g, "\u00A0");
   return (
     <SurfaceCard testID="answer">
       <ThemedText selectable style={styles.answer}>
-        <HighlightedText text={answer} ranges={emphasisRanges} highlightStyle={styles.emphasis} />
+        <HighlightedText text={text} ranges={emphasisRanges} highlightStyle={styles.emphasis} />
       </ThemedText>
       <View style={styles.sources}>{children}</View>
-      <View style={styles.actions}>
-        {actions.map(({ icon, label, onPress }) => (
-          <IconButton
-            key={icon}
-            icon={icon}
-            label={label}
-            color="mutedText"
-            iconSize={20}
-            onPress={onPress}
-          />
-        ))}
-      </View>
+      {actions && <AnswerActionBar {...actions} />}
     </SurfaceCard>
+  );
+}
+
+function AnswerActionBar({
+  isSpeaking,
+  onCopy,
+  onToggleSpeech,
+  onMakeTask,
+}: AnswerActions): ReactNode {
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        icon="copy-outline"
+        label="Copy the answer"
+        color="mutedText"
+        iconSize={20}
+        onPress={onCopy}
+      />
+      <IconButton
+        icon={isSpeaking ? "stop-circle-outline" : "volume-medium-outline"}
+        label={isSpeaking ? "Stop reading" : "Read aloud"}
+        color="mutedText"
+        onPress={onToggleSpeech}
+      />
+      <ActionButton
+        variant="text"
+        icon="add"
+        label="Make a task"
+        aria-label="Make a task from the answer"
+        style={styles.taskButton}
+        onPress={onMakeTask}
+      />
+    </View>
   );
 }
 
@@ -88,10 +119,12 @@ const styles = StyleSheet.create({
   sources: { gap: spacing.sm },
   actions: {
     flexDirection: "row",
+    flexWrap: "wrap",
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
     marginLeft: -spacing.md,
   },
+  taskButton: { marginLeft: "auto" },
   pending: { flexDirection: "row", alignItems: "center" },
   pendingText: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function QuestionComposer({
       <View style={styles.row}>
         <TextInput
           aria-label="Your question"
-          placeholder="Ask about anything you saved"
+          placeholder="Ask a question"
           placeholderTextColor={colors.mutedText}
           multiline
           enterKeyHint="send"

@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useThemeColors } from "../../theme/colors";
-import { MIN_TOUCH_TARGET, radii, spacing } from "../../theme/tokens";
+import { radii, spacing } from "../../theme/tokens";
 import { ThemedIcon } from "../base/ThemedIcon";
 import { ThemedText } from "../base/ThemedText";
 import { TouchTarget } from "../base/TouchTarget";
+import { useScaledLineCount } from "../base/useScaledLineCount";
 
 type SourceChipProps = {
   citationNumber: number;
@@ -23,11 +24,16 @@ export function SourceChip({
   onPress,
 }: SourceChipProps): ReactNode {
   const colors = useThemeColors();
+  const titleLineCount = useScaledLineCount(1);
   const style = [styles.chip, { backgroundColor: colors.page }];
   const content = (
     <>
       <View style={[styles.badge, { backgroundColor: onPress ? colors.primary : colors.tile }]}>
-        <ThemedText variant="secondaryStrong" color={onPress ? "onPrimary" : "mutedText"}>
+        <ThemedText
+          variant="secondaryStrong"
+          color={onPress ? "onPrimary" : "mutedText"}
+          maxFontSizeMultiplier={1.3}
+        >
           {citationNumber}
         </ThemedText>
       </View>
@@ -35,7 +41,7 @@ export function SourceChip({
         <ThemedText
           variant="secondaryStrong"
           color={onPress ? "text" : "mutedText"}
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
         >
           {title}
         </ThemedText>
@@ -65,7 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: MIN_TOUCH_TARGET,
+    // Fits both lines, so that an answer keeps its height when its sources have loaded.
+    minHeight: 54,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,

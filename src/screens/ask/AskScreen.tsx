@@ -46,8 +46,9 @@ export function AskScreen({ navigation, route }: TabScreenProps<"Ask">): ReactNo
   }
 
   const lastExchange = exchanges.at(-1);
+  // Scrolling to the end would hide the first lines of an answer that is taller than the list.
   useEffect(() => {
-    if (lastExchange) void listRef.current?.scrollToEnd({ animated: false });
+    if (lastExchange) listRef.current?.scrollToItem({ item: lastExchange, animated: false });
   }, [lastExchange]);
 
   function submitDraft(): void {
@@ -96,11 +97,7 @@ export function AskScreen({ navigation, route }: TabScreenProps<"Ask">): ReactNo
               keyExtractor={(exchange) => exchange.id}
               keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{
-                startRenderingFromBottom: true,
-                autoscrollToBottomThreshold: 0.2,
-                animateAutoScrollToBottom: false,
-              }}
+              maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
               renderItem={({ item: exchange }) => (
                 <ExchangeItem
                   exchange={exchange}

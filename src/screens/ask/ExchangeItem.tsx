@@ -9,7 +9,6 @@ import { getAnswerText, type AnswerSource, type Question } from "../../../domain
 import { AnswerCard, NoSourcesCard, PendingAnswerCard } from "../../components/ask/AnswerCard";
 import { QuestionBubble } from "../../components/ask/QuestionBubble";
 import { SourceChip } from "../../components/ask/SourceChip";
-import type { MenuAction } from "../../components/base/MenuRow";
 import { NoticeBanner } from "../../components/base/NoticeBanner";
 import type { Exchange, UnansweredQuestion } from "../../hooks/ask/useConversation";
 import { useMakeTask } from "../../hooks/tasks/useMakeTask";
@@ -68,24 +67,17 @@ function Answer({
   const leadingSource = question.sources.find(({ isDeleted }) => !isDeleted);
   const { data: leadingMemory } = useMemorySummary(leadingSource?.memoryId ?? null);
   const text = getAnswerText(question);
-  const actions: MenuAction[] = [
-    { icon: "copy-outline", label: "Copy the answer", onPress: () => copyText(text) },
-    {
-      icon: isSpeaking ? "stop-circle-outline" : "volume-medium-outline",
-      label: isSpeaking ? "Stop reading" : "Read aloud",
-      onPress: () => onToggleSpeech(question.id, text),
-    },
-    {
-      icon: "checkmark-circle-outline",
-      label: "Make a task from the answer",
-      onPress: () => makeTask(text, leadingMemory ?? null),
-    },
-  ];
+  const actions = {
+    isSpeaking,
+    onCopy: (): void => copyText(text),
+    onToggleSpeech: (): void => onToggleSpeech(question.id, text),
+    onMakeTask: (): void => makeTask(text, leadingMemory ?? null),
+  };
   return (
     <AnswerCard
       answer={question.answer ?? ""}
       emphasisRanges={question.emphasisRanges}
-      actions={leadingSource ? actions : []}
+      actions={leadingSource ? actions : null}
     >
       {question.sources.map((source, index) => (
         <Source
@@ -124,7 +116,7 @@ function Source({ source, citationNumber, now, onOpenSource }: SourceProps): Rea
       title={summary.displayTitle}
       details={compact([
         MEMORY_KIND_LABELS[summary.kind],
-        formatLocation(source),
+        summary.kind !== "photo" && formatLocation(source),
         formatShortDate(summary.createdAt, now),
       ])}
       onPress={() => onOpenSource({ memoryId, passage: { start, quote } })}
