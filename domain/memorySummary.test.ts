@@ -11,6 +11,18 @@ it.each([
     "Ring Mrs. Patel today.",
     "She has the key.",
   ],
+  [
+    "a sentence that ends in a time",
+    "Dentist at 3:40 pm. Park nearby.",
+    "Dentist at 3:40 pm.",
+    "Park nearby.",
+  ],
+  [
+    "the start of a long sentence, which the preview continues",
+    "The man at the garden centre said that the apple tree should only be pruned in winter",
+    "The man at the garden centre said that the apple tree should only be…",
+    "…pruned in winter",
+  ],
   ["the kind when there is no text", "", "Scan", ""],
 ])("titles an untitled memory with %s", (_, text, displayTitle, preview) => {
   expect(summarizeMemory(buildMemory({ kind: "scan" }), text)).toMatchObject({

@@ -6,8 +6,8 @@ const MAX_PREVIEW_LENGTH = 160;
 const INSPECTED_TEXT_LENGTH = 1_000;
 // A line is useful as a title if it has a word; this skips rules, page numbers and stray marks.
 const USEFUL_LINE_PATTERN = /^.*\p{L}{2}.*$/mu;
-// The four-character minimum keeps abbreviations such as "Mrs." inside the sentence.
-const FIRST_SENTENCE_PATTERN = /^.*?\S{4}[.?!](?=\s)/u;
+// The four-character minimum keeps "Mrs." inside the sentence; a time such as "3 pm." ends one.
+const FIRST_SENTENCE_PATTERN = /^.*?(?:\S{4}|\d ?[ap]m)[.?!](?=\s)/u;
 
 export const MEMORY_KIND_LABELS: Record<MemoryKind, string> = {
   voice: "Voice note",
@@ -39,12 +39,13 @@ export function summarizeMemory(memory: Memory, text: string): MemorySummary {
     };
   }
   const heading = FIRST_SENTENCE_PATTERN.exec(firstLine)?.[0] ?? firstLine;
-  const isHeadingTruncated = heading.length > MAX_DERIVED_TITLE_LENGTH;
-  const previewStart = isHeadingTruncated ? 0 : opening.indexOf(heading) + heading.length;
+  const displayTitle = truncateText(heading, MAX_DERIVED_TITLE_LENGTH);
+  const ellipsis = displayTitle === heading ? "" : "…";
+  const previewStart = opening.indexOf(heading) + displayTitle.length - ellipsis.length;
   return {
     ...fields,
-    displayTitle: truncateText(heading, MAX_DERIVED_TITLE_LENGTH),
-    preview: buildPreview(opening.slice(previewStart)),
+    displayTitle,
+    preview: buildPreview(ellipsis + opening.slice(previewStart).trimStart()),
   };
 }
 

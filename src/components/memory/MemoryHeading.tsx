@@ -10,6 +10,8 @@ import { radii, spacing } from "../../theme/tokens";
 import { ThemedIcon } from "../base/ThemedIcon";
 import { ThemedText } from "../base/ThemedText";
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 export function MemoryHeading({
   summary,
   now,
@@ -19,14 +21,20 @@ export function MemoryHeading({
 }): ReactNode {
   const colors = useThemeColors();
   const area = AREA_APPEARANCE[summary.area];
+  const { title, kind } = summary;
+  // An untitled note would show its first sentence twice, one above the other.
+  const showsTitle = Boolean(title) || kind !== "note";
+  const titleVariant = title && title.length <= MAX_LARGE_TITLE_LENGTH ? "title" : "subtitle";
   return (
     <View style={styles.heading}>
       <ThemedText variant="label" color="gold">
-        {[MEMORY_KIND_LABELS[summary.kind], describeLength(summary)].filter(Boolean).join(" · ")}
+        {[MEMORY_KIND_LABELS[kind], describeLength(summary)].filter(Boolean).join(" · ")}
       </ThemedText>
-      <ThemedText role="heading" variant={summary.title ? "title" : "subtitle"}>
-        {summary.displayTitle}
-      </ThemedText>
+      {showsTitle && (
+        <ThemedText role="heading" variant={titleVariant}>
+          {summary.displayTitle}
+        </ThemedText>
+      )}
       <View style={styles.metadata}>
         {summary.area !== "none" && (
           <View style={[styles.area, { backgroundColor: colors[area.tint] }]}>
