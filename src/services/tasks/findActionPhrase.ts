@@ -65,7 +65,8 @@ const NEGATION_PATTERN = /\b(?:no|not|never)\b|n't\b/i;
 // "Book club is on Tuesday" and "Order number 4471" open with a noun that is spelt like a verb.
 const NOUN_PHRASE_PATTERN =
   /\b(?:is|are|was|were|has|have)\b|^\S+ (?:number|no\b|ref|code|date|total|of\b|with\b|from\b|#)|^\S+ \S+:/i;
-const TRAILING_CLAUSE_PATTERN = /,? (?:because|so that|so|but|otherwise) .*|[\s.!;,]+$/i;
+const TRAILING_CLAUSE_PATTERN =
+  /,? (?:because|so that|so|but|otherwise) .*|, and (?:I|we|you|he|she|they)\b.*|[\s.!;,]+$/i;
 
 /** Returns what a sentence asks someone to do, starting at its verb; null unless it clearly asks. */
 export function findActionPhrase(rawSentence: string): string | null {

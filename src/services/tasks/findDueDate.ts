@@ -27,6 +27,13 @@ export function findDueDate(
   return dueTimes.find((dueAt) => dueAt > referenceTime) ?? null;
 }
 
+/** Whether `text` names a day, and not only a time such as "by 8:30 am". */
+export function mentionsDay(text: string): boolean {
+  return en.casual
+    .parse(text)
+    .some(({ start }) => start.isCertain("day") || start.isCertain("weekday"));
+}
+
 /** Rejects a bare month, a duration ("for 7 days"), and words that only resemble a date ("sun cream"). */
 function isPointInTime({ start, text }: ParsedResult): boolean {
   const hasDayOrHour =

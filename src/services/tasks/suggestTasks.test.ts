@@ -23,6 +23,7 @@ it.each([
     "Fine. I’ll send Mr. Okafor the plans on Friday.",
     ["Send Mr. Okafor the plans on Friday"],
   ],
+  ["voice", "I will choose the paint, and we both like green.", ["Choose the paint"]],
   ["note", "- buy stamps\n- don't forget to book the MOT", ["Buy stamps", "Book the MOT"]],
 ])("suggests what a %s asks for", (kind, text, expected) => {
   expect(suggestTitles(kind, text)).toEqual(expected);
@@ -35,6 +36,7 @@ it.each([
     "Kettle £24.99\nDate 12/03/2027 14:02\nOrder date 12/03/2027\nPlease check your change.",
   ],
   ["a printed instruction without a date", "document", "Please call us on 0800 123 456."],
+  ["a printed time without a day", "scan", "Please bring your child by 8:30 am."],
   ["a condition", "note", "If it rains, we'll cancel the picnic on Friday."],
   ["a negation", "note", "We don't need to bring lunch on Friday."],
   ["a noun that is spelt like a verb", "note", "Book club is on Friday."],

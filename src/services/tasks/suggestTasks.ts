@@ -2,6 +2,7 @@ import { uniqBy, upperFirst } from "es-toolkit";
 
 import { isRecordingKind, type Memory } from "../../../domain/memory";
 import { findActionPhrase } from "./findActionPhrase";
+import { mentionsDay } from "./findDueDate";
 import { buildTaskValues, type TaskSource, type TaskValues } from "./taskForm";
 
 export const MAX_SUGGESTION_COUNT = 5;
@@ -32,6 +33,7 @@ export function suggestTasks(
     .filter((phrase) => phrase.length <= MAX_PHRASE_LENGTH);
   return uniqBy(phrases, (phrase) => phrase.toLowerCase())
     .slice(0, MAX_CANDIDATE_COUNT)
+    .filter((phrase) => !isPrinted || mentionsDay(phrase))
     .map((phrase) => buildTaskValues(upperFirst(phrase), memory))
     .filter(({ dueAt }) => (dueAt === null ? !isPrinted : dueAt > now));
 }
