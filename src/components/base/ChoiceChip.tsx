@@ -30,7 +30,11 @@ export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps
             icon &&
             (() => <ThemedIcon name={icon} size={17} color={isSelected ? "text" : "mutedText"} />)
           }
-          textStyle={{ color: colors.text }}
+          textStyle={{
+            color: colors.text,
+            marginLeft: icon ? spacing.xs : spacing.md,
+            marginRight: spacing.md,
+          }}
           style={[styles.chip, chipColors]}
         >
           {label}

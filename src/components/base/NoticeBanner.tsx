@@ -1,5 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import type { IconName } from "../../theme/appearance";
 import { useThemeColors, type ColorToken } from "../../theme/colors";
@@ -27,6 +33,9 @@ const VARIANT_APPEARANCE: Record<
   error: { fill: "dangerFill", accent: "danger", icon: "alert-circle-outline" },
 };
 
+/** With less room than this, the action moves under the message. */
+const MIN_MESSAGE_WIDTH = 200;
+
 export function NoticeBanner({
   message,
   variant = "info",
@@ -35,10 +44,11 @@ export function NoticeBanner({
   style,
 }: NoticeBannerProps): ReactNode {
   const colors = useThemeColors();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const appearance = VARIANT_APPEARANCE[variant];
   return (
     <View style={[styles.banner, { backgroundColor: colors[appearance.fill] }, style]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis }]}>
         <ThemedIcon name={icon ?? appearance.icon} size={20} color={appearance.accent} />
         <AnnouncedText variant="secondary" text={message} style={styles.message} />
       </View>
@@ -58,7 +68,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

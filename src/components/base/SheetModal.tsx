@@ -93,7 +93,16 @@ export function SheetModal({ isOpen, title, onClose, children }: SheetModalProps
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const colors = useThemeColors();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

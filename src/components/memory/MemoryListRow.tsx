@@ -17,6 +17,7 @@ import { useCardStyle } from "../base/SurfaceCard";
 import { ThemedIcon } from "../base/ThemedIcon";
 import { ThemedText } from "../base/ThemedText";
 import { TouchTarget } from "../base/TouchTarget";
+import { useScaledLineCount } from "../base/useScaledLineCount";
 
 type MemoryListRowProps = {
   summary: MemorySummary;
@@ -51,8 +52,12 @@ export function MemoryListRow({
   const colors = useThemeColors();
   const cardStyle = useCardStyle(isSelected);
   const area = AREA_APPEARANCE[summary.area];
-  const label = [MEMORY_KIND_LABELS[summary.kind], hit && formatLocation(hit.location)];
+  const label = [
+    MEMORY_KIND_LABELS[summary.kind],
+    hit && summary.kind !== "photo" && formatLocation(hit.location),
+  ];
   const metadata = [summary.area !== "none" && area.label, timeLabel, describeLength(summary)];
+  const titleLineCount = useScaledLineCount(2);
   const excerpt = hit ? hit.snippet : summary.preview;
   return (
     <View style={[cardStyle, styles.card]}>
@@ -78,7 +83,7 @@ export function MemoryListRow({
           <ThemedText variant="label" color="gold">
             {label.filter(Boolean).join(" · ")}
           </ThemedText>
-          <ThemedText variant="heading" numberOfLines={hit ? undefined : 2}>
+          <ThemedText variant="heading" numberOfLines={hit ? undefined : titleLineCount}>
             <HighlightedText text={summary.displayTitle} ranges={hit?.titleHighlights ?? []} />
           </ThemedText>
           {excerpt !== "" && (

@@ -17,7 +17,7 @@ export function StepperBar({ noun, index, count, onChange }: StepperBarProps): R
   return (
     <View style={styles.bar}>
       <IconButton
-        icon="chevron-back"
+        icon={noun === "Page" ? "chevron-back" : "chevron-up"}
         label={`Previous ${noun.toLowerCase()}`}
         disabled={disabled}
         onPress={() => onChange((index + count - 1) % count)}
@@ -28,7 +28,7 @@ export function StepperBar({ noun, index, count, onChange }: StepperBarProps): R
         style={styles.label}
       />
       <IconButton
-        icon="chevron-forward"
+        icon={noun === "Page" ? "chevron-forward" : "chevron-down"}
         label={`Next ${noun.toLowerCase()}`}
         disabled={disabled}
         onPress={() => onChange((index + 1) % count)}

@@ -14,7 +14,7 @@ type SearchFieldProps = {
   onSubmit: () => void;
 };
 
-const LABEL = "Search your memories";
+export const SEARCH_LABEL = "Search your memories";
 
 export function SearchField({
   value,
@@ -37,8 +37,8 @@ export function SearchField({
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={LABEL}
-        placeholder={LABEL}
+        aria-label={SEARCH_LABEL}
+        placeholder={SEARCH_LABEL}
         placeholderTextColor={colors.mutedText}
         value={value}
         maxLength={maxLength}

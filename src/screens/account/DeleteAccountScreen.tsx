@@ -29,8 +29,8 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<"DeleteAccou
     <SettingsLayout title="Delete account" onBack={navigation.goBack}>
       <TopicCard icon="warning-outline" title="This can't be undone">
         <ThemedText color="mutedText">
-          Every memory, recording, file, task and question in {user.email} will be deleted, from our
-          servers and from your devices.
+          Every memory, recording, file, task and question saved by {user.email} will be deleted,
+          from our servers and from your devices.
         </ThemedText>
         <ActionButton
           variant="secondary"

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { LifeArea } from "../../../domain/area";
 import { ActionButton } from "../../components/base/ActionButton";
@@ -10,6 +10,7 @@ import { ScreenHeader } from "../../components/base/ScreenHeader";
 import { ThemedIcon } from "../../components/base/ThemedIcon";
 import { ThemedText } from "../../components/base/ThemedText";
 import { TouchTarget } from "../../components/base/TouchTarget";
+import { SEARCH_LABEL } from "../../components/search/SearchField";
 import { useThemeColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/tokens";
 import { CaptureDraftNotices } from "../capture/CaptureDraftNotices";
@@ -18,9 +19,12 @@ import { NoteDraftNotice, SyncNotice } from "./HomeNotices";
 
 type HomeHeaderProps = { area: LifeArea | null; onChangeArea: (area: LifeArea | null) => void };
 
+const MAX_FONT_SCALE_FOR_FULL_LABEL = 1.1;
+
 export function HomeHeader({ area, onChangeArea }: HomeHeaderProps): ReactNode {
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_FULL_LABEL;
   return (
     <View style={styles.header}>
       <ScreenHeader title="Memories">
@@ -29,6 +33,7 @@ export function HomeHeader({ area, onChangeArea }: HomeHeaderProps): ReactNode {
       <View style={styles.column}>
         <View style={styles.searchRow}>
           <TouchTarget
+            aria-label={SEARCH_LABEL}
             style={[
               styles.searchBar,
               { backgroundColor: colors.card, borderColor: colors.controlBorder },
@@ -37,7 +42,7 @@ export function HomeHeader({ area, onChangeArea }: HomeHeaderProps): ReactNode {
           >
             <ThemedIcon name="search-outline" size={20} color="mutedText" />
             <ThemedText color="mutedText" style={styles.searchLabel}>
-              Search your memories
+              {hasLargeText ? "Search" : SEARCH_LABEL}
             </ThemedText>
           </TouchTarget>
           <ActionButton

@@ -68,7 +68,7 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
+  content: { flexGrow: 1, paddingBottom: spacing.xl },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   day: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });
