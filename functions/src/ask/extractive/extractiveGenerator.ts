@@ -9,7 +9,7 @@ import { isAnswer } from "./isAnswer";
 import { matchStatements } from "./matchStatements";
 import { parseQuestion } from "./parseQuestion";
 import { quotePassage } from "./quotePassage";
-import { scoreStatements, type ScoredStatement } from "./scoreStatements";
+import { scoreStatements } from "./scoreStatements";
 import { selectPassages } from "./selectPassages";
 import { splitIntoQuestions, splitIntoSubjects } from "./splitQuestion";
 
