@@ -6,6 +6,8 @@ import { MAX_IMAGE_PIXEL_COUNT } from "../../../../domain/limits";
 /** One byte a pixel, row by row. */
 export type GrayImage = { pixels: Uint8Array; width: number; height: number };
 
+/** sharp also decodes SVG, whose rendering time the pixel limit does not bound. */
+const SUPPORTED_FORMATS = ["jpeg", "png", "webp"];
 const MAX_DECODED_PIXEL_COUNT = 8_000_000;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
@@ -53,6 +55,9 @@ function openGrayImage({ pixels, width, height }: GrayImage): Sharp {
 
 async function readDisplayedSize(bytes: Uint8Array): Promise<{ width: number; height: number }> {
   const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
+  if (!SUPPORTED_FORMATS.includes(metadata.format)) {
+    throw new Error(`format=${metadata.format} is not in SUPPORTED_FORMATS`);
+  }
   return metadata.autoOrient;
 }
 

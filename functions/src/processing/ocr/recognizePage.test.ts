@@ -19,6 +19,12 @@ function rotateImage(image: Buffer, degrees: number) {
   return sharp(image).rotate(degrees, { background: "#654" }).jpeg().toBuffer();
 }
 
+function createBlankImage(width: number, height: number) {
+  return sharp({ create: { width, height, channels: 3, background: "white" } })
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+}
+
 function computeQuadCenter(quad: [number, number][] = []) {
   return { x: meanBy(quad, ([x]) => x), y: meanBy(quad, ([, y]) => y) };
 }
@@ -179,15 +185,14 @@ describe("recognizePage", () => {
     [1, 1],
     [20_000, 2],
   ])("accepts an image of %i by %i pixels", async (width, height) => {
-    const image = await sharp({ create: { width, height, channels: 3, background: "white" } })
-      .png()
-      .toBuffer();
+    const image = await createBlankImage(width, height);
 
     expect((await recognizePage(image)).text).toBe("");
   });
 
   it.each([
     ["bytes that are not an image", Buffer.from("plain text")],
+    ["a vector image", Buffer.from(`<svg width="10" height="10"></svg>`)],
     ["a truncated image", noticeImage.subarray(0, 200)],
   ])("refuses %s", async (_description, image) => {
     await expect(recognizePage(image)).rejects.toMatchObject({
@@ -196,7 +201,7 @@ describe("recognizePage", () => {
   });
 
   it("refuses an image over MAX_IMAGE_PIXEL_COUNT, naming its size", async () => {
-    const image = Buffer.from(`<svg width="10000" height="6000"></svg>`);
+    const image = await createBlankImage(10_000, 6_000);
 
     await expect(recognizePage(image)).rejects.toMatchObject({
       userMessage: expect.stringContaining("60 megapixels"),
