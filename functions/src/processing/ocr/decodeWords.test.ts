@@ -5,7 +5,7 @@ import { joinWords } from "./word";
 
 type Step = Record<string, number>;
 
-const ALPHABET = ["", ..."abcdefghijklmnopqrstuvwxyzBDFOS0123456789.口", " "];
+const ALPHABET = ["", ..."abcdefghijklmnopqrstuvwxyzBDFOS0123456789.,口", " "];
 const BLANK_STEP = { "": 1 };
 
 /** A string stands for certain characters, each followed by a blank step. */
@@ -54,6 +54,10 @@ describe("decodeWords", () => {
     ["12oz", "12oz"],
   ])("resolves the lookalikes in %s as %s", (text, expected) => {
     expect(decodeText(text)).toBe(expected);
+  });
+
+  it("restores the space after a comma between words only", () => {
+    expect(decodeText("coach,entry 1,250")).toBe("coach, entry 1,250");
   });
 
   it("keeps an amount whole across its decimal point", () => {

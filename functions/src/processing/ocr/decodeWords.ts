@@ -1,4 +1,4 @@
-import { correctNumberSpacing } from "./correctNumberSpacing";
+import { correctSpacing } from "./correctSpacing";
 import { decodeCharacters, type Character } from "./decodeCharacters";
 import { spellWord } from "./spellWord";
 import { splitIntoWords } from "./splitIntoWords";
@@ -11,7 +11,7 @@ export function decodeWords(
   cropWidth: number,
 ): Word[] {
   const stepWidth = cropWidth / (probabilities.length / alphabet.length);
-  const lineCharacters = correctNumberSpacing(decodeCharacters(probabilities, alphabet));
+  const lineCharacters = correctSpacing(decodeCharacters(probabilities, alphabet));
   return splitIntoWords(lineCharacters).map((characters) => ({
     text: spellWord(characters),
     confidence: computeWordConfidence(characters),

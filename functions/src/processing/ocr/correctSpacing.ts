@@ -9,8 +9,9 @@ const DECIMAL_AMOUNT_WINDOW_LENGTH = 5;
 /**
  * In monospaced print the recognizer splits an amount at its decimal point ("5. 45"), and can miss
  * the wide gap between a quantity and a price ("1   55.90"). Either would change the amount.
+ * It also omits the space after a comma between words.
  */
-export function correctNumberSpacing(characters: Character[]): Character[] {
+export function correctSpacing(characters: Character[]): Character[] {
   const texts = characters.map(({ text }) => text);
   const pitches = characters.slice(1).map(({ step }, index) => step - characters[index]!.step);
   const maxPitchInNumber = 2 * median(pitches);
@@ -29,6 +30,8 @@ export function correctNumberSpacing(characters: Character[]): Character[] {
     if (isDecimalPoint(index) || isDecimalPoint(index - 1)) {
       return { ...character, spaceProbability: 0 };
     }
-    return startsSeparateNumber(index) ? { ...character, spaceProbability: 1 } : character;
+    const followsComma = /^[a-z],[a-z]$/i.test(texts.slice(index - 2, index + 1).join(""));
+    const startsWord = followsComma || startsSeparateNumber(index);
+    return startsWord ? { ...character, spaceProbability: 1 } : character;
   });
 }
