@@ -1,6 +1,5 @@
 import { addDays, addMinutes, subMinutes } from "date-fns";
 import type { Firestore } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import { getReminder, type Reminder } from "../../../domain/reminder";
