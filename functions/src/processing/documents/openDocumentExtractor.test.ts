@@ -71,7 +71,7 @@ describe.each([
         () => buildPdf(Array(MAX_DOCUMENT_OCR_PAGE_COUNT + 1).fill({})),
       ],
       ["too much text", "2,000,000 characters", () => buildLongTextPdf(MAX_DOCUMENT_TEXT_LENGTH)],
-      ["a 1 GB content stream", "unpacks to more", () => buildHighlyCompressedPdf(1_024)],
+      ["a 4 GB content stream", "unpacks to more", () => buildHighlyCompressedPdf(4_096)],
     ],
   },
   {

@@ -4,7 +4,8 @@ import { MessageChannel, Worker, type MessagePort } from "node:worker_threads";
 import { BYTES_PER_MEGABYTE } from "../../../../domain/limits";
 import { createTooComplexError } from "./documentErrors";
 
-const MAX_MEMORY_GROWTH_MEGABYTES = 512;
+// About three times what a PDF at the page and character limits takes.
+const MAX_MEMORY_GROWTH_MEGABYTES = 1_024;
 const MEMORY_CHECK_INTERVAL_MS = 25;
 const PARSING_TIMEOUT_MS = 5 * 60_000;
 
