@@ -98,13 +98,13 @@ describe("replaceMemoryChunks", () => {
   });
 
   it("embeds only the corrected page and moves the chunks after it", async () => {
-    const memory = await storeMemory({}, ["Dear parnts", TRIP_NOTE]);
+    const memory = await storeMemory({ title: "Letter" }, ["Dear parnts", TRIP_NOTE]);
     const encodeTexts = vi.spyOn(await loadSentenceEncoder(), "encodeTexts");
     onTestFinished(() => encodeTexts.mockRestore());
 
     await storePages(memory, ["Dear parents", TRIP_NOTE]);
 
-    expect(encodeTexts.mock.calls).toEqual([[["dear parents"]]]);
+    expect(encodeTexts.mock.calls).toEqual([[["letter dear parents"]]]);
     expect(await readChunks(memory)).toMatchObject([
       { text: "Dear parents", startOffset: 0 },
       { text: TRIP_NOTE, startOffset: 14, embedding: expect.anything() },

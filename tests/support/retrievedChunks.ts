@@ -31,7 +31,7 @@ export async function retrieveInMemory(question: string, inputs: MemoryInput[]) 
           (sum, value, dimension) => sum + value * queryVector[dimension]!,
           0,
         ),
-        memoryTitle: getMemoryTitle(memory),
+        memoryTitle: getMemoryTitle(memory) || fields.heading,
         memoryCreatedAt: memory.createdAt,
       })),
     );

@@ -15,8 +15,8 @@ export type Claim = {
   chunkId: string;
   /** Range of the chunk's text. */
   passage: TextRange;
-  /** True when sources disagree, so that the answer says when this one was saved. */
-  isDated: boolean;
+  /** Set when sources disagree, so that the answer says when each was saved. */
+  recency: "latest" | "earlier" | null;
 };
 
 export type CitedClaim = Claim & { chunk: RetrievedChunk };

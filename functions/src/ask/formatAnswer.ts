@@ -6,7 +6,7 @@ import type { AnswerFields } from "./storedQuestion";
 
 export function formatAnswer(claims: CitedClaim[], timeZone: string): AnswerFields {
   const { text, emphasisRanges } = joinParagraphs(
-    claims.map((claim) => (claim.isDated ? prefixSavedDate(claim, timeZone) : claim)),
+    claims.map((claim) => (claim.recency ? prefixSavedDate(claim, timeZone) : claim)),
   );
   return {
     status: claims.length > 0 ? "answered" : "no_sources",
@@ -18,7 +18,8 @@ export function formatAnswer(claims: CitedClaim[], timeZone: string): AnswerFiel
 }
 
 function prefixSavedDate(claim: CitedClaim, timeZone: string): EmphasizedText {
-  const prefix = `Saved ${formatDate(claim.chunk.memoryCreatedAt, timeZone)}: `;
+  const label = claim.recency === "latest" ? "Latest" : "Earlier";
+  const prefix = `${label} (saved ${formatDate(claim.chunk.memoryCreatedAt, timeZone)}): `;
   return {
     text: prefix + claim.text,
     emphasisRanges: claim.emphasisRanges.map((range) => shiftRange(range, prefix.length)),

@@ -93,7 +93,7 @@ it("puts the newest of disagreeing sources first and dates both", async () => {
   });
 
   expect(answer).toBe(
-    "Saved 2 Jan 2026: It is now 45. [1]\n\nSaved 1 Jan 2026: You need to pay 40. [2]",
+    "Latest (saved 2 Jan 2026): It is now 45. [1]\n\nEarlier (saved 1 Jan 2026): You need to pay 40. [2]",
   );
 });
 

@@ -86,7 +86,8 @@ function buildClaims({ sentences, sourcesDisagree }: Reply, chunks: RetrievedChu
   const orderedSentences = sourcesDisagree
     ? orderBy(sentences, [({ source }) => chunks[source - 1]?.memoryCreatedAt], ["desc"])
     : sentences;
-  return orderedSentences.map(({ text, source, quote, value }) => {
+  return orderedSentences.map(({ text, source, quote, value }, index) => {
+    const recency = index === 0 ? "latest" : "earlier";
     // `validateClaims` rejects the empty id of an unknown source.
     const chunk = chunks[source - 1] ?? { id: "", text: "" };
     const emphasisRange = findRange(text, value);
@@ -95,7 +96,7 @@ function buildClaims({ sentences, sourcesDisagree }: Reply, chunks: RetrievedChu
       emphasisRanges: emphasisRange ? [emphasisRange] : [],
       chunkId: chunk.id,
       passage: findRange(chunk.text, quote) ?? { start: 0, end: chunk.text.length },
-      isDated: sourcesDisagree,
+      recency: sourcesDisagree ? recency : null,
     };
   });
 }

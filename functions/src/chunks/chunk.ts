@@ -18,6 +18,8 @@ export const chunkSchema = z.object({
   /** The range of `text` that the embedding describes. The rest overlaps adjacent chunks. */
   focus: textRangeSchema,
   statements: z.array(statementSchema),
+  /** Stands in for the title of an untitled scan or photo; otherwise empty. */
+  heading: z.string(),
   embeddingVersion: z.number().int(),
   /** Digest of everything that the embedding depends on. */
   contentHash: z.string(),

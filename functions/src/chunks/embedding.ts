@@ -5,7 +5,7 @@ import { sliceText } from "../../../domain/truncateText";
 import type { EmbeddingModels } from "../language/languageModels";
 import { getContentTokens, type Token } from "../language/textAnalyzer";
 import { containsRange } from "../language/textRanges";
-import type { ChunkContent } from "./chunk";
+import type { Chunk } from "./chunk";
 
 // An embedding joins a sentence vector, which matches paraphrases, to a vector of hashed terms,
 // which matches names and reference numbers. The cosine is the weighted mean of the two cosines.
@@ -32,11 +32,11 @@ export function getMemoryTitle({ title, fileName }: Pick<Memory, "title" | "file
 export function embedChunks(
   models: EmbeddingModels,
   memory: Memory,
-  chunks: ChunkContent[],
+  chunks: Pick<Chunk, "text" | "focus" | "heading">[],
 ): Promise<number[][]> {
   const tokenize = (text: string): Token[] => getContentTokens(models.analyzeText(text));
-  const titleTokens = tokenize(getMemoryTitle(memory));
-  const inputs = chunks.map(({ text, focus }) => {
+  const inputs = chunks.map(({ text, focus, heading }) => {
+    const titleTokens = tokenize(getMemoryTitle(memory) || heading);
     const tokens = tokenize(text);
     return {
       tokens: [...titleTokens, ...tokens.filter((token) => containsRange(focus, token))],

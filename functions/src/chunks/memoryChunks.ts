@@ -1,10 +1,11 @@
 import { hash, randomUUID } from "node:crypto";
 
 import { chunk as splitIntoBatches, groupBy, isEqual, sortBy } from "es-toolkit";
-import { FieldValue, type Firestore, type Query, type WriteBatch } from "firebase-admin/firestore";
+import { FieldValue, type Firestore, type WriteBatch } from "firebase-admin/firestore";
 
 import { COLLECTIONS } from "../../../domain/collections";
 import { isRecordingKind, type Memory } from "../../../domain/memory";
+import { summarizeMemory } from "../../../domain/memorySummary";
 import type { MemoryText } from "../../../domain/memoryText";
 import { loadEmbeddingModels } from "../language/languageModels";
 import { loadTextAnalyzer } from "../language/textAnalyzer";
@@ -64,11 +65,6 @@ export async function replaceMemoryChunks(
   );
 }
 
-export async function deleteMemoryChunks(firestore: Firestore, memoryId: string): Promise<void> {
-  const { docs } = await queryChunks(firestore, memoryId).select().get();
-  await writeInBatches(firestore, docs, (batch, document) => batch.delete(document.ref));
-}
-
 export async function buildChunkFields(
   memory: Memory,
   memoryText: MemoryText,
@@ -77,20 +73,20 @@ export async function buildChunkFields(
   const hasWrappedLines = memory.kind !== "note" && !isRecordingKind(memory.kind);
   const contents = splitIntoChunks(memoryText, hasWrappedLines, await loadTextAnalyzer());
   if (contents.length === 0 && title.trim() !== "") contents.push(TITLE_ONLY_CONTENT);
+  // Most scans are untitled, and their first line names the sender or the shop.
+  const isUntitledPage = hasWrappedLines && title === "";
+  const heading = isUntitledPage ? summarizeMemory(memory, memoryText.text).displayTitle : "";
   return contents.map((content) => ({
     ...content,
+    heading,
     userId: memory.userId,
     memoryId: memory.id,
     embeddingVersion: EMBEDDING_VERSION,
     contentHash: hash(
       "sha256",
-      JSON.stringify([EMBEDDING_VERSION, title, content.text, content.focus]),
+      JSON.stringify([EMBEDDING_VERSION, title, heading, content.text, content.focus]),
     ),
   }));
-}
-
-function queryChunks(firestore: Firestore, memoryId: string): Query {
-  return firestore.collection(COLLECTIONS.chunks).where("memoryId", "==", memoryId);
 }
 
 async function createChunks(firestore: Firestore, memory: Memory, chunks: Chunk[]): Promise<void> {

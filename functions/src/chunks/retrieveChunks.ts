@@ -105,11 +105,12 @@ async function joinCitableMemories(
   return chunkDocuments.flatMap((document) => {
     const snapshot = memories.find(({ id }) => id === document.get("memoryId"));
     if (!snapshot || !isCitableMemory(snapshot, userId)) return [];
+    const chunk = chunkSchema.parse(document.data());
     const memory = sourceMemorySchema.parse(snapshot.data());
     return {
-      ...chunkSchema.parse(document.data()),
+      ...chunk,
       similarity: 1 - document.get(DISTANCE_FIELD),
-      memoryTitle: getMemoryTitle(memory),
+      memoryTitle: getMemoryTitle(memory) || chunk.heading,
       memoryCreatedAt: memory.createdAt,
     };
   });

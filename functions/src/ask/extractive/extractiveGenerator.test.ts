@@ -46,6 +46,17 @@ describe("the emphasised value", () => {
     expect((await answer(question, note)).emphasized).toEqual([expectedValue]);
   });
 
+  it("is the total of an untitled receipt that the question names by its first line", async () => {
+    const body = `Marlow Hardware\n${"Wood screws    £2.00\n".repeat(20)}TOTAL    £40.00`;
+
+    const result = await answer("How much did I spend at Marlow Hardware?", {
+      kind: "photo",
+      body,
+    });
+
+    expect(result.emphasized).toEqual(["£40.00"]);
+  });
+
   it("is the total of a bill", async () => {
     const body = "Fresh water    £96.10\nSewerage    £118.35\nTotal due    £214.45";
 
@@ -167,7 +178,7 @@ describe("several sources", () => {
     );
 
     expect(result.answer).toBe(
-      "Saved 2 Jan 2026: boiler now 14 May [1]\n\nSaved 1 Jan 2026: Boiler service booked for 28 April [2]",
+      "Latest (saved 2 Jan 2026): boiler now 14 May [1]\n\nEarlier (saved 1 Jan 2026): Boiler service booked for 28 April [2]",
     );
     expect(result.memoryIds).toEqual(["memory-2", "memory-1"]);
   });

@@ -15,8 +15,7 @@ import { splitIntoQuestions, splitIntoSubjects } from "./splitQuestion";
 
 const MAX_ANSWER_LENGTH = 300;
 // With their dates, two passages that disagree also stay within MAX_ANSWER_LENGTH.
-const MAX_NEWER_PASSAGE_LENGTH = 155;
-const MAX_OLDER_PASSAGE_LENGTH = 105;
+const MAX_DATED_LENGTHS = { latest: 148, earlier: 92 };
 
 /** Answers by quoting the shortest passage that probably holds the answer. */
 export function createExtractiveGenerator(models: LanguageModels): AnswerGenerator {
@@ -44,17 +43,20 @@ function answerPart(models: LanguageModels, text: string, chunks: RetrievedChunk
   if (!best || !isAnswer(question, best)) return [];
 
   const otherSource = findDisagreement(models, question, best, statements);
-  if (!otherSource) return selectPassages(best, statements, MAX_ANSWER_LENGTH).map(quotePassage);
+  if (!otherSource) {
+    const claims = selectPassages(best, statements, MAX_ANSWER_LENGTH).map(quotePassage);
+    return claims.map((claim, index) => (index === 0 ? claim : { ...claim, emphasisRanges: [] }));
+  }
   const newestFirst = orderBy(
     [best, otherSource],
     [({ chunk }) => chunk.memoryCreatedAt],
     ["desc"],
   );
   return newestFirst.flatMap((statement, index) => {
-    const maxLength = index === 0 ? MAX_NEWER_PASSAGE_LENGTH : MAX_OLDER_PASSAGE_LENGTH;
-    return selectPassages(statement, [statement], maxLength).map((passage) => ({
+    const recency = index === 0 ? "latest" : "earlier";
+    return selectPassages(statement, [statement], MAX_DATED_LENGTHS[recency]).map((passage) => ({
       ...quotePassage(passage),
-      isDated: true,
+      recency,
     }));
   });
 }

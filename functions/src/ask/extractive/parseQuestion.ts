@@ -68,6 +68,7 @@ const TYPE_NOUNS = new Map<string, ValueType>([
   ["percentage", "quantity"],
   ["email", "email"],
 ]);
+const PRICE_VERBS = new Set(["pay", "spend", "charge"]);
 const IDENTIFIER_NOUNS = new Set(["password", "pin", "reference", "ref"]);
 /** WordNet categories, by which "rent" asks for a price and "temperature" for a quantity. */
 const NOUN_CATEGORIES: [ValueType, string[]][] = [
@@ -110,6 +111,7 @@ export function parseQuestion(models: LanguageModels, question: string): ParsedQ
     ],
     isImpliedByValue:
       TYPE_NOUNS.get(token.lemma) === valueType ||
+      (valueType === "price" && token.partOfSpeech === "VERB" && PRICE_VERBS.has(token.lemma)) ||
       (token === askedNoun && (valueType === null || valueType === "quantity")),
   }));
   return { tokens, terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };

@@ -35,7 +35,7 @@ export function quotePassage(passage: SelectedPassage): Claim {
     emphasisRanges,
     chunkId: chunk.id,
     passage: shiftRange({ start, end }, -chunk.startOffset),
-    isDated: false,
+    recency: null,
   };
 }
 

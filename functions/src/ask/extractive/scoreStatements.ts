@@ -1,6 +1,6 @@
 import { intersection, windowed } from "es-toolkit";
 
-import type { Token } from "../../language/textAnalyzer";
+import { isNoun, type Token } from "../../language/textAnalyzer";
 import {
   computeCoverage,
   measureNewWords,
@@ -35,6 +35,7 @@ const FEATURES: Record<string, Feature<Input>> = {
     measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
   },
   sharedWordPairs: { weight: 0.4, measure: measureSharedWordPairs },
+  headNounMatch: { weight: 1, measure: measureHeadNounMatch },
   verbMatch: { weight: 1.2, measure: measureVerbMatch },
   labelMatch: { weight: 1.1, measure: ({ labelMatches }) => Math.max(...labelMatches) },
 
@@ -73,6 +74,15 @@ export function scoreStatements(
     const previous = preceding?.chunk.memoryId === statement.chunk.memoryId ? preceding : undefined;
     return { ...statement, score: sumFeatures(FEATURES, { ...statement, question, previous }) };
   });
+}
+
+/** In "the deposit for the kitchen", "deposit" picks the statement and "kitchen" only the memory. */
+function measureHeadNounMatch({ question, ownMatches }: Input): number {
+  const [head] =
+    windowed(question.tokens, 2).find(
+      ([token, next]) => token && isNoun(token) && next?.partOfSpeech === "ADP",
+    ) ?? [];
+  return ownMatches[question.terms.findIndex(({ term }) => term === head?.term)] ?? 0;
 }
 
 function measureSharedWordPairs({ question, analysis }: Input): number {

@@ -18,6 +18,7 @@ const CHARACTER_COST = 0.0002;
 const CERTAIN_VALUE_CHARACTER_COST = 0.003;
 const CUT_SENTENCE_COST = 0.02;
 const SECOND_PASSAGE_COST = 0.1;
+const COMPETING_VALUE_COST = 0.1;
 // Above 1 because an answer often continues into the statements beside the best one.
 const SCORE_TEMPERATURE = 1.3;
 const QUOTATION_OVERHEAD_LENGTH = 3;
@@ -107,7 +108,13 @@ function computeRunUtility(
   const cutCount = passage.statements.filter(
     (statement) => !containsRange(passage, statement),
   ).length;
-  const cost = getCharacterCost(best) * addedLength + CUT_SENTENCE_COST * cutCount;
+  const competingValueCount = passage.statements.filter(
+    (statement) => statement !== best && best.values.isCertain && statement.values.isCertain,
+  ).length;
+  const cost =
+    getCharacterCost(best) * addedLength +
+    CUT_SENTENCE_COST * cutCount +
+    COMPETING_VALUE_COST * competingValueCount;
   return sumBy(run, ({ probability }) => probability) - cost;
 }
 
