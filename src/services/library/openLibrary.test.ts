@@ -142,6 +142,17 @@ it("rebuilds a missing index offline, with extracted text and corrections", asyn
   expect(await device.searchIds("policy excess")).toEqual([id]);
 });
 
+it("discards an index that a backup restored without the offline copy", async () => {
+  const device = await openOfflineDevice();
+  const id = await device.createNote();
+  await device.library.close();
+  await device.keyValueStore.multiRemove(await device.keyValueStore.getAllKeys());
+
+  await device.restart();
+
+  expect(await device.getSummary(id)).toBeNull();
+});
+
 it("skips and reports an invalid document, and stores those after it", async () => {
   const device = await openDevice();
   const note = buildMemory({ id: "valid", userId: USER_ID, body: "Text" });

@@ -9,6 +9,7 @@ import { createRecordPullTarget } from "../sync/recordPullTarget";
 import { createSyncContext } from "../sync/syncContext";
 import { createSyncedCollection } from "../sync/syncedCollection";
 import type { SyncWorker } from "../sync/syncWorker";
+import { initializeOfflineCopy } from "./initializeOfflineCopy";
 import { createLibraryStores, type LibraryStores } from "./libraryStores";
 import { createMediaCache } from "./mediaCache";
 import { createMediaMemoryCreator } from "./mediaMemoryCreator";
@@ -21,6 +22,7 @@ import { createTextPartPullTarget } from "./textPartPullTarget";
 /** Needs no network and reads no record. Recovery and sync continue in the background. */
 export async function openLibrary(services: LibraryServices, userId: string): Promise<Library> {
   const context = createSyncContext(services, userId);
+  await initializeOfflineCopy(context);
   const journal = createMemoryJournal(context, (memories) =>
     reconcileMemories(stores, memoryIndex, memories),
   );
