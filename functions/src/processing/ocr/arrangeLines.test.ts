@@ -15,7 +15,7 @@ function buildLines(texts: string[], { left = 0, firstRow = 0, width = 300 } = {
 }
 
 function buildProse(name: string, lineCount = 4) {
-  return Array.from({ length: lineCount }, (_, index) => `line ${index} of the ${name} column`);
+  return Array.from({ length: lineCount }, (_, index) => `Line ${index} of the ${name} column.`);
 }
 
 function transformLines(lines: RecognizedLine[], transformPoint: (point: Point) => Point) {
@@ -38,6 +38,14 @@ describe("arrangeLines", () => {
     const lines = [...buildLines(first), ...buildLines(second, { firstRow: 5 })];
 
     expect(arrangeTexts(lines)).toEqual([first, second]);
+  });
+
+  it("joins the lines of a wrapped sentence", () => {
+    const lines = buildLines(["The coach leaves the gate on", "27 March.", "Bring a coat."]);
+
+    expect(arrangeTexts(lines)).toEqual([
+      ["The coach leaves the gate on 27 March.", "Bring a coat."],
+    ]);
   });
 
   it("reads three columns between a heading and a footer", () => {

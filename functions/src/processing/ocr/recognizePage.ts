@@ -17,7 +17,7 @@ const pageMutex = new Mutex();
 /**
  * Reads the text of a photo or scan, with one span for each line. Rows are separated by a line
  * break, paragraphs and columns by a blank line. Throws UserFacingError if `image` cannot be
- * decoded or exceeds MAX_IMAGE_PIXEL_COUNT.
+ * decoded or exceeds MAX_IMAGE_PIXEL_COUNT. The lines of a wrapped sentence form one row.
  */
 export async function recognizePage(image: Uint8Array): Promise<RecognizedPage> {
   await pageMutex.acquire();
