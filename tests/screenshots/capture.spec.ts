@@ -27,8 +27,8 @@ test("scan", async ({ page }) => {
   await getButton(page, "Done").click();
 
   await getButton(page, "Crop").click();
-  await dragCropHandle(page, "top-left", 48, 76);
-  await dragCropHandle(page, "bottom-right", -44, -38);
+  await dragCropHandle(page, "top-left", 40, 68);
+  await dragCropHandle(page, "bottom-right", -32, -30);
   await saveScreenshot(page, "scan-crop");
   await getButton(page, "Done").click();
 
