@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { getUserMessage } from "../../../domain/errors";
+import { ActionButton } from "../../components/base/ActionButton";
 import { EmptyState } from "../../components/base/EmptyState";
 import { LoadingState } from "../../components/base/LoadingState";
 import { MarkedImage } from "../../components/memory/MarkedImage";
@@ -22,14 +23,16 @@ export function PageImage({
   pageIndex,
   isZoomable = false,
 }: PageImageProps): ReactNode {
-  const { data: uri, error } = usePageImageUri(content.memory, pageIndex);
+  const { data: uri, error, refetch } = usePageImageUri(content.memory, pageIndex);
   if (error) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title="Not on this device yet"
         message={getUserMessage(error, "The page couldn't be downloaded.")}
-      />
+      >
+        <ActionButton variant="text" label="Try again" onPress={() => void refetch()} />
+      </EmptyState>
     );
   }
   if (!uri) return <LoadingState message="Opening the page" />;
