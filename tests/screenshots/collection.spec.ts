@@ -86,7 +86,7 @@ test("Search", async ({ page }) => {
 });
 
 test("Ask and its sources", async ({ page }) => {
-  await askQuestion(page, "How much was the kettle?");
+  await askQuestion(page, "When does the kitchen work start?");
   await askQuestion(page, "What time does the coach leave for the museum?");
   await saveScreenshot(page, "ask");
 
