@@ -57,6 +57,18 @@ describe("the emphasised value", () => {
     expect(result.emphasized).toEqual(["£40.00"]);
   });
 
+  it("is the item, not the total, when the title names the item too", async () => {
+    const body = "Steel kettle 1.7L    £34.99\nDescaler    £12.85\nTOTAL    £47.84";
+
+    const result = await answer("How much was the kettle?", {
+      kind: "photo",
+      title: "Kettle receipt",
+      body,
+    });
+
+    expect(result.emphasized).toEqual(["£34.99"]);
+  });
+
   it("is the total of a bill", async () => {
     const body = "Fresh water    £96.10\nSewerage    £118.35\nTotal due    £214.45";
 

@@ -17,7 +17,7 @@ import type { ParsedQuestion } from "./parseQuestion";
 /** A difference of two scores is the log odds that one statement, not the other, is the answer. */
 export type ScoredStatement = MatchedStatement & { score: number };
 
-type Input = FeatureInput & { previous?: MatchedStatement };
+type Input = FeatureInput & { previous?: MatchedStatement; statements: MatchedStatement[] };
 
 const ITEM_QUESTION_TOTAL_SCALE = 0.25;
 const TOTAL_ROW_PATTERN = /^(?:total|amount|balance)\b/i;
@@ -72,7 +72,10 @@ export function scoreStatements(
   return statements.map((statement, index) => {
     const preceding = statements[index - 1];
     const previous = preceding?.chunk.memoryId === statement.chunk.memoryId ? preceding : undefined;
-    return { ...statement, score: sumFeatures(FEATURES, { ...statement, question, previous }) };
+    return {
+      ...statement,
+      score: sumFeatures(FEATURES, { ...statement, question, previous, statements }),
+    };
   });
 }
 
@@ -98,11 +101,18 @@ function listWordPairs(tokens: Token[]): string[] {
     .map((pair) => pair.map(({ term }) => term).join(" "));
 }
 
-/** A bill's total answers a question that names only its title. Other words may name an item. */
-function measureTotal({ question, text, contextMatches }: Input): number {
+/** A bill's total answers a question that names only its title, unless one item has that name. */
+function measureTotal({ question, text, chunk, contextMatches, statements }: Input): number {
   if (question.valueType !== "price" || !TOTAL_ROW_PATTERN.test(text)) return 0;
-  const namesOnlyTitle = question.terms.every(
-    (term, index) => term.isImpliedByValue || contextMatches[index] === 1,
+  const matchesAllTerms = (matches: number[]): boolean =>
+    question.terms.every((term, index) => term.isImpliedByValue || matches[index] === 1);
+  const hasAskedItem = statements.some(
+    (row) =>
+      row.chunk.memoryId === chunk.memoryId &&
+      row.text !== text &&
+      row.values.isCertain &&
+      matchesAllTerms(row.textMatches),
   );
-  return namesOnlyTitle ? 1 : ITEM_QUESTION_TOTAL_SCALE;
+  if (hasAskedItem) return 0;
+  return matchesAllTerms(contextMatches) ? 1 : ITEM_QUESTION_TOTAL_SCALE;
 }
