@@ -19,3 +19,10 @@ it("keeps the title when a match continues past it", async () => {
 
   expect(omitRepeatedTitle(hits[0]).snippet).toBe("Gas meter Read the meter");
 });
+
+it("drops a snippet that only repeats the end of the title", async () => {
+  const notes = buildNotes("The window cleaner comes on the first Monday");
+  const { hits } = await searchContents(notes, "monday");
+
+  expect(omitRepeatedTitle(hits[0])).toMatchObject({ snippet: "", snippetHighlights: [] });
+});
