@@ -16,6 +16,10 @@ describe("mergeReadings", () => {
     expect(mergeTexts("Raunding butter", "Rounding eutter")).toBe("Rounding butter");
   });
 
+  it("restores a letter that PP-OCR omitted from a name", () => {
+    expect(mergeTexts("Dear Kowalsk", "Dear Kowalski")).toBe("Dear Kowalski");
+  });
+
   it("keeps PP-OCR's digits when the engines disagree", () => {
     expect(mergeTexts("Total 10.00", "Total 19.00")).toBe("Total 10.00");
   });

@@ -1,3 +1,5 @@
+import { diffChars } from "diff";
+
 import { alignReadings } from "./alignReadings";
 import { copyCurrencySigns } from "./copyCurrencySigns";
 import { isKnownWord } from "./lexicon";
@@ -19,7 +21,7 @@ export function mergeReadings(paddleWords: Word[], tesseractWords: Word[]): Word
 
 function isTesseractBetter(paddle: Word[], tesseract: Word[]): boolean {
   if (paddle.length === 0) return computeMeanConfidence(tesseract) >= MIN_ADDED_WORD_CONFIDENCE;
-  if (addsOnlySpaces(paddle, tesseract)) return true;
+  if (addsOnlySpaces(paddle, tesseract) || addsOnlyLetters(paddle, tesseract)) return true;
   // A single digit in both readings together is more often an "I" or an "l" than a number.
   const isNumber = /\d.*\d/.test(joinWords([...paddle, ...tesseract]));
   const penalty = isNumber ? TESSERACT_DIGIT_PENALTY : TESSERACT_LETTER_PENALTY;
@@ -33,6 +35,18 @@ function addsOnlySpaces(paddle: Word[], tesseract: Word[]): boolean {
     computeMeanConfidence(tesseract) >= MIN_ADDED_SPACE_CONFIDENCE &&
     reduceToBaseCharacters(tesseract) === reduceToBaseCharacters(paddle) &&
     joinNumbers(tesseract) === joinNumbers(paddle)
+  );
+}
+
+/** Nor does it drop when PP-OCR omits a letter, and the lexicon cannot tell that in a name. */
+function addsOnlyLetters(paddle: Word[], tesseract: Word[]): boolean {
+  const edits = diffChars(joinWords(paddle), joinWords(tesseract)).filter(
+    ({ added, removed }) => added || removed,
+  );
+  return (
+    computeMeanConfidence(tesseract) >= MIN_ADDED_WORD_CONFIDENCE &&
+    edits.length > 0 &&
+    edits.every(({ added, value }) => added && /^\p{L}$/u.test(value))
   );
 }
 
