@@ -7,9 +7,9 @@ import {
   signInWithEmailAndPassword,
   type User,
 } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
+import { createFirestore } from "../../src/adapters/firebase/createFirestore";
 import type { FirebaseClients } from "../../src/types/firebase";
 import { LOOPBACK_HOST } from "../addresses";
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from "../connectEmulators";
@@ -23,7 +23,7 @@ export function createEmulatorClient(): EmulatorClient {
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, randomUUID());
   const clients = {
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
   connectEmulators(clients, LOOPBACK_HOST);

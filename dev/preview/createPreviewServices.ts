@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { initializeApp } from "firebase/app";
 import { browserLocalPersistence, initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import * as indexedDb from "idb-keyval";
 
+import { createFirestore } from "../../src/adapters/firebase/createFirestore";
 import { createFirestoreDatabase } from "../../src/adapters/firebase/firestoreDatabase";
 import { createFunctionsClient } from "../../src/adapters/firebase/functionsClient";
 import { openAudioPlayback } from "../../src/adapters/reader/openAudioPlayback";
@@ -28,7 +28,7 @@ export function createPreviewServices(): AppServices {
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS);
   const firebase = {
     auth: initializeAuth(app, { persistence: browserLocalPersistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
   connectEmulators(firebase, LOOPBACK_HOST);

@@ -6,10 +6,10 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
 import type { FirebaseClients } from "../../types/firebase";
+import { createFirestore } from "./createFirestore";
 
 // The React Native build exports this function, but the package's types describe the browser build.
 declare module "firebase/auth" {
@@ -23,7 +23,7 @@ export function createFirebaseClients(
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app, functionsUrl),
   };
 }
