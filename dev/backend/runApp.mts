@@ -7,6 +7,7 @@ import { relayAuthMail } from "./authMailRelay";
 import { requireFreePorts } from "./checkPrerequisites";
 import { copySqliteBuild } from "./copySqliteBuild";
 import { runCommand } from "./runCommand";
+import { startSchedules } from "./startSchedules";
 
 await requireFreePorts({ metro: METRO_PORT });
 await copySqliteBuild();
@@ -16,10 +17,11 @@ console.log(`
   Test login  ${TEST_LOGIN.email} / ${TEST_LOGIN.password}
   Mail inbox  ${MAIL_INBOX_URL}
 
-  Ctrl-C stops everything.
+  The first load of the preview takes a minute or two. Ctrl-C stops everything.
 `);
 
 const services = createDevFunctionServices();
+startSchedules(services);
 relayAuthMail(services.getMailer()).catch(console.error);
 seedTestAccount(services.firestore).then(
   () => console.log("The test account's sample memories are ready."),
