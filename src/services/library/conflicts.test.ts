@@ -1,4 +1,5 @@
 import { addWeeks, addYears } from "date-fns";
+import { noop } from "es-toolkit";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 
 import { NetworkError } from "../../../domain/errors";
@@ -16,6 +17,7 @@ async function openPartitionedDevices() {
   const { phone, tablet } = await openDevicePair();
   const id = await phone.createNote(BODY);
   await tablet.waitForSummary(id);
+  await tablet.waitUntilPushed();
   tablet.setOnline(false);
 
   async function reconnectTablet() {
@@ -142,6 +144,18 @@ it("does not revive a deleted memory with a later edit", async () => {
   await tablet.waitUntilDeleted(id);
   const { fields } = phone.remoteDatabase.getDocument("memories", id);
   expect(Object.keys(fields)).toEqual(["id", "userId", "deletedAt"]);
+});
+
+it("does not revive a deleted memory when the edit is pushed before the deletion is pulled", async () => {
+  const { phone, tablet, id, reconnectTablet } = await openPartitionedDevices();
+  await phone.library.memories.deleteMemory(id);
+  await tablet.editMemory(id, { title: "Later" });
+  vi.spyOn(tablet.remoteDatabase, "subscribeToPage").mockReturnValue(noop);
+
+  await reconnectTablet();
+
+  expect(phone.remoteDatabase.getDocument("memories", id).fields.deletedAt).not.toBeNull();
+  expect(await tablet.getMemory(id)).toBeNull();
 });
 
 it("unlinks a task that was created offline for a memory deleted elsewhere", async () => {

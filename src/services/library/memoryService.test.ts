@@ -188,6 +188,17 @@ describe("correcting extracted text", () => {
   });
 });
 
+it("keeps the task of a memory that is deleted offline, without its link", async () => {
+  const device = await openOfflineDevice();
+  const memoryId = await device.createNote();
+  const taskId = await device.createTask({ memoryId, title: "Renew" });
+
+  await device.library.memories.deleteMemory(memoryId);
+
+  const task = await device.library.tasks.getRecord(taskId);
+  expect(task).toMatchObject({ title: "Renew", memoryId: null });
+});
+
 it("removes the draft and dismissed suggestions of a memory deleted on another device", async () => {
   const { phone, tablet } = await openDevicePair();
   const id = await phone.createNote();
