@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { areaSchema } from "./area";
+import { formatCount } from "./format";
 import { MAX_NOTE_BODY_LENGTH, MAX_TITLE_LENGTH } from "./limits";
 import { mediaMimeSchema } from "./media";
 import { idSchema, recordSchema } from "./record";
@@ -59,7 +60,7 @@ export const noteBodySchema = z
   .min(1, "Write something before saving.")
   .max(
     MAX_NOTE_BODY_LENGTH,
-    `A note can be up to ${MAX_NOTE_BODY_LENGTH.toLocaleString("en-GB")} characters.`,
+    `A note can be up to ${formatCount(MAX_NOTE_BODY_LENGTH, "character")}.`,
   );
 
 export type MemoryKind = z.infer<typeof memoryKindSchema>;

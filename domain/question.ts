@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { formatCount } from "./format";
 import { MAX_QUESTION_LENGTH } from "./limits";
 import { idSchema, recordSchema } from "./record";
 import { textRangeSchema } from "./textSection";
@@ -33,7 +34,7 @@ export const questionTextSchema = z
   .min(1, "Type a question first.")
   .max(
     MAX_QUESTION_LENGTH,
-    `A question can be up to ${MAX_QUESTION_LENGTH.toLocaleString("en-GB")} characters.`,
+    `A question can be up to ${formatCount(MAX_QUESTION_LENGTH, "character")}.`,
   );
 
 /** Request of the `ask` callable, which responds with the stored Question. */

@@ -2,6 +2,7 @@ import { delay } from "es-toolkit";
 import { strToU8, Zip, ZipDeflate } from "fflate";
 
 import type { FileStore } from "../../types/storage";
+import { concatenateBytes } from "../concatenateBytes";
 
 /** Size of each read, and the amount of output at which it is appended to the file. */
 const BUFFER_SIZE_BYTES = 512 * 1024;
@@ -30,12 +31,7 @@ export function createZipWriter(
   async function flushBuffer(): Promise<void> {
     // File access is synchronous on the device; the timer lets it render and handle touches.
     await delay(0, { signal });
-    const bytes = new Uint8Array(bufferedByteCount);
-    let offset = 0;
-    for (const chunk of bufferedChunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
+    const bytes = concatenateBytes(bufferedChunks);
     bufferedChunks = [];
     bufferedByteCount = 0;
     await fileStore.appendBytes(path, bytes);

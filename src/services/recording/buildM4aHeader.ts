@@ -1,6 +1,6 @@
 import { chunk, sum } from "es-toolkit";
 
-import { concatenateBytes } from "./concatenateBytes";
+import { concatenateBytes } from "../concatenateBytes";
 import type { AacFormat } from "./readAdtsFrames";
 
 export const SAMPLES_PER_AAC_FRAME = 1024;

@@ -1,6 +1,6 @@
 import type { FileStore } from "../../types/storage";
+import { concatenateBytes } from "../concatenateBytes";
 import { buildM4aHeader, SAMPLES_PER_AAC_FRAME } from "./buildM4aHeader";
-import { concatenateBytes } from "./concatenateBytes";
 import { readAdtsFormat, readAdtsFrames } from "./readAdtsFrames";
 
 /**
