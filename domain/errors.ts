@@ -27,3 +27,5 @@ export function getUserMessage(error: unknown, defaultMessage: string): string {
 /** For a write to the device that failed with no more specific cause. */
 export const SAVE_FAILURE_MESSAGE =
   "That couldn't be saved. Check that this device has free space, then try again.";
+
+export const SIGN_IN_REQUIRED_MESSAGE = "Sign in again to continue.";

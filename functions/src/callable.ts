@@ -8,6 +8,7 @@ import {
 import type { z } from "zod";
 
 import { COLLECTIONS } from "../../domain/collections";
+import { SIGN_IN_REQUIRED_MESSAGE } from "../../domain/errors";
 
 const MAX_CALLABLE_BODY_BYTES = 16 * 1024;
 
@@ -67,7 +68,7 @@ export async function requireUserId(
     throw createRefusal(
       "unauthenticated",
       "ID token is missing or revoked",
-      "Sign in again to continue.",
+      SIGN_IN_REQUIRED_MESSAGE,
     );
   }
   return request.auth.uid;

@@ -2,6 +2,7 @@ import type { DecodedIdToken } from "firebase-admin/auth";
 import type { HttpsFunction, Request } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
+import { SIGN_IN_REQUIRED_MESSAGE } from "../../../domain/errors";
 import { isTokenRevoked } from "../callable";
 import { getMemoryReference } from "../memoryDocuments";
 import type { FunctionServices } from "../services";
@@ -16,7 +17,6 @@ import {
 
 type Response = Parameters<HttpsFunction>[1];
 
-const SIGN_IN_MESSAGE = "Sign in again to continue.";
 const FILE_UNAVAILABLE_MESSAGE = "This file is no longer available.";
 
 /** Serves PUT, GET and DELETE on /memoryId/fileId. An error's body is `{ userMessage }`. */
@@ -64,7 +64,7 @@ async function verifyIdToken(
   try {
     return await auth.verifyIdToken(idToken);
   } catch {
-    throw new MediaRequestError(401, "request has no valid ID token", SIGN_IN_MESSAGE);
+    throw new MediaRequestError(401, "request has no valid ID token", SIGN_IN_REQUIRED_MESSAGE);
   }
 }
 
@@ -79,7 +79,7 @@ async function findAccessError(
     isTokenRevoked(firestore, token),
     getMemoryReference(firestore, memoryId).get(),
   ]);
-  if (isRevoked) return new MediaRequestError(401, "ID token is revoked", SIGN_IN_MESSAGE);
+  if (isRevoked) return new MediaRequestError(401, "ID token is revoked", SIGN_IN_REQUIRED_MESSAGE);
   if (memory.exists && (memory.get("userId") !== userId || memory.get("deletedAt") !== null)) {
     return new MediaRequestError(
       404,

@@ -13,7 +13,7 @@ import {
   type User,
 } from "firebase/auth";
 
-import { UserFacingError } from "../../../domain/errors";
+import { SIGN_IN_REQUIRED_MESSAGE, UserFacingError } from "../../../domain/errors";
 import type { AuthGateway, AuthUser } from "../../types/accountServices";
 import { translateFirebaseErrors } from "./translateFirebaseErrors";
 
@@ -23,7 +23,7 @@ export function createFirebaseAuthGateway(auth: Auth): AuthGateway {
   async function requireUser(): Promise<User> {
     await auth.authStateReady();
     if (auth.currentUser) return auth.currentUser;
-    throw new UserFacingError("auth.currentUser is null", "Sign in again to continue.");
+    throw new UserFacingError("auth.currentUser is null", SIGN_IN_REQUIRED_MESSAGE);
   }
 
   return {

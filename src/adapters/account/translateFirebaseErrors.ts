@@ -1,10 +1,9 @@
 import { FirebaseError } from "firebase/app";
 
-import { NetworkError, UserFacingError } from "../../../domain/errors";
+import { NetworkError, SIGN_IN_REQUIRED_MESSAGE, UserFacingError } from "../../../domain/errors";
 
 const WRONG_CREDENTIALS_MESSAGE = "That e-mail and password don't match. Check them and try again.";
 const WEAK_PASSWORD_MESSAGE = "That password is too easy to guess. Choose a longer one.";
-const EXPIRED_SIGN_IN_MESSAGE = "Sign in again to continue.";
 
 const NETWORK_ERROR_CODES = new Set([
   "auth/network-request-failed",
@@ -23,9 +22,9 @@ const USER_MESSAGES: Record<string, string> = {
   "auth/password-does-not-meet-requirements": WEAK_PASSWORD_MESSAGE,
   "auth/too-many-requests": "That's too many tries for now. Wait a few minutes and try again.",
   "auth/user-disabled": "This account has been closed.",
-  "auth/user-token-expired": EXPIRED_SIGN_IN_MESSAGE,
-  "permission-denied": EXPIRED_SIGN_IN_MESSAGE,
-  unauthenticated: EXPIRED_SIGN_IN_MESSAGE,
+  "auth/user-token-expired": SIGN_IN_REQUIRED_MESSAGE,
+  "permission-denied": SIGN_IN_REQUIRED_MESSAGE,
+  unauthenticated: SIGN_IN_REQUIRED_MESSAGE,
 };
 
 /** Rethrows the expected failures of an Auth or Firestore call as the app's own errors. */

@@ -3,7 +3,7 @@ import { FirebaseError } from "firebase/app";
 import type { Auth } from "firebase/auth";
 import { z } from "zod";
 
-import { NetworkError, UserFacingError } from "../../../domain/errors";
+import { NetworkError, SIGN_IN_REQUIRED_MESSAGE, UserFacingError } from "../../../domain/errors";
 import { buildMediaUrl } from "../../../domain/media";
 import type { MediaStore } from "../../types/mediaStore";
 import type { FileStore } from "../../types/storage";
@@ -30,7 +30,6 @@ export type MediaStoreOptions = {
 const HTTP_UNAUTHORIZED = 401;
 // These come from the infrastructure in front of the function, never from the function itself.
 const TRANSIENT_HTTP_STATUSES = [408, 429, 502, 503, 504];
-const SIGN_IN_MESSAGE = "Sign in again to continue.";
 
 const errorBodySchema = z.object({ userMessage: z.string() });
 
@@ -75,13 +74,15 @@ async function sendAuthorizedRequest(
   sendRequest: (headers: RequestHeaders) => Promise<TransferResult>,
 ): Promise<string> {
   async function sendWithToken(forceRefresh: boolean): Promise<TransferResult> {
-    if (!currentUser) throw new UserFacingError("no user is signed in", SIGN_IN_MESSAGE);
+    if (!currentUser) throw new UserFacingError("no user is signed in", SIGN_IN_REQUIRED_MESSAGE);
     try {
       const idToken = await currentUser.getIdToken(forceRefresh);
       return await sendRequest({ Authorization: `Bearer ${idToken}` });
     } catch (cause) {
       if (cause instanceof FirebaseError && cause.code !== "auth/network-request-failed") {
-        throw new UserFacingError(`no ID token: code=${cause.code}`, SIGN_IN_MESSAGE, { cause });
+        throw new UserFacingError(`no ID token: code=${cause.code}`, SIGN_IN_REQUIRED_MESSAGE, {
+          cause,
+        });
       }
       throw new NetworkError("media request got no response", { cause });
     }
