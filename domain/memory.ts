@@ -11,7 +11,7 @@ export const memoryKindSchema = z.enum(["voice", "meeting", "note", "photo", "sc
 /** `local` and `uploading` exist only on the device; only the server writes `ready`. */
 export const memoryStatusSchema = z.enum(["local", "uploading", "processing", "ready", "failed"]);
 
-export const processingProgressSchema = z.object({
+const processingProgressSchema = z.object({
   unit: z.enum(["page", "segment"]),
   completedCount: z.number().int(),
   totalCount: z.number().int(),
@@ -66,7 +66,6 @@ export const noteBodySchema = z
 export type MemoryKind = z.infer<typeof memoryKindSchema>;
 export type RecordingKind = Extract<MemoryKind, "voice" | "meeting">;
 export type MemoryStatus = z.infer<typeof memoryStatusSchema>;
-export type ProcessingProgress = z.infer<typeof processingProgressSchema>;
 export type Memory = z.infer<typeof memorySchema>;
 
 export function isRecordingKind(kind: MemoryKind): kind is RecordingKind {

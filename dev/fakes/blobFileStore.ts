@@ -3,7 +3,7 @@ import { memoize, uniq } from "es-toolkit";
 import type { FileStore } from "../../src/types/storage";
 
 /** A flat map from path to content: a Map in tests, IndexedDB in the browser preview. */
-export interface BlobStorage {
+interface BlobStorage {
   get(path: string): Promise<Blob | undefined>;
   set(path: string, blob: Blob): Promise<void>;
   delete(path: string): Promise<void>;

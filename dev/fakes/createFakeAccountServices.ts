@@ -10,7 +10,7 @@ import type {
 
 type FakeAuthGateway = AuthGateway & { setCurrentUser(user: AuthUser | null | undefined): void };
 
-export type FakeAccountServices = AccountServices & {
+type FakeAccountServices = AccountServices & {
   authGateway: FakeAuthGateway;
   incomingLinks: IncomingLinks & { emit(url: string): void };
 };

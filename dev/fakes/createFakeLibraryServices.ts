@@ -11,7 +11,7 @@ import { createInMemorySqlDatabaseProvider } from "./inMemorySqlDatabaseProvider
 
 type FakeBackend = { documentStore: FakeDocumentStore; objectStore: InMemoryObjectStore };
 
-export type FakeLibraryServices = LibraryServices & {
+type FakeLibraryServices = LibraryServices & {
   backend: FakeBackend;
   networkMonitor: FakeNetworkMonitor;
   remoteDatabase: FakeRemoteDatabase;

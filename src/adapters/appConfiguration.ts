@@ -10,7 +10,7 @@ const configurationSchema = z.object({
   EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
 });
 
-export type AppConfiguration = z.infer<typeof configurationSchema>;
+type AppConfiguration = z.infer<typeof configurationSchema>;
 
 export function readAppConfiguration(): AppConfiguration {
   // Expo inlines a variable only where its name is written out in full.

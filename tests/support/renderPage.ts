@@ -1,6 +1,6 @@
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 
-export type PrintedLine = { text: string; x: number; y: number };
+type PrintedLine = { text: string; x: number; y: number };
 
 const FONT_FAMILY = "Fixture Sans";
 const LINE_PITCH = 44;

@@ -1,6 +1,6 @@
 import { UserFacingError } from "../../../domain/errors";
 
-export type UnreadableReason =
+type UnreadableReason =
   "password-protected" | "damaged" | "mislabelled" | "unsupported-encoding" | "over-limit";
 
 /** The file itself is the cause, so Retry cannot succeed. */

@@ -24,7 +24,7 @@ const deviceAccountsSchema = z.object({
 });
 
 /** The accounts that have data on this device. */
-export type DeviceAccounts = z.infer<typeof deviceAccountsSchema>;
+type DeviceAccounts = z.infer<typeof deviceAccountsSchema>;
 
 const NO_ACCOUNTS: DeviceAccounts = {
   signedInUser: null,

@@ -5,9 +5,9 @@ import { getReminder } from "../../../domain/reminder";
 import type { Task } from "../../../domain/task";
 import type { ReminderContent } from "../../types/reminderServices";
 
-export type PlannedReminder = { task: Task; fireAt: number; content: ReminderContent };
+type PlannedReminder = { task: Task; fireAt: number; content: ReminderContent };
 
-export type ReminderPlan = {
+type ReminderPlan = {
   /** What the system should have pending, soonest first. */
   upcomingReminders: PlannedReminder[];
   /** Due already. Android can deliver an inexact alarm late, so these must not be cancelled. */
@@ -15,7 +15,7 @@ export type ReminderPlan = {
 };
 
 /** iOS drops pending notifications past this count. Later ones are added as earlier ones fire. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
+const MAX_PENDING_REMINDER_COUNT = 64;
 
 export function planReminders(tasks: Task[], now: number): ReminderPlan {
   const reminders = tasks.flatMap((task) => {

@@ -5,9 +5,9 @@ import { sliceText } from "../../../domain/truncateText";
 import type { Matcher } from "./createMatcher";
 import { mergeRanges, type ClauseMatch } from "./findClauseMatches";
 
-export type Snippet = { text: string; highlights: TextRange[] };
+type Snippet = { text: string; highlights: TextRange[] };
 
-export type SnippetSource = {
+type SnippetSource = {
   fragmentText: string;
   /** The text after the fragment; longer than SNIPPET_LENGTH unless the memory ends sooner. */
   followingText: string;

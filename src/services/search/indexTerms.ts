@@ -3,7 +3,7 @@ import type { Token } from "./tokenizeText";
 import { listCompoundKeys } from "./tokenKeys";
 
 /** Inclusive bounds. */
-export type TermRange = [firstTerm: string, lastTerm: string];
+type TermRange = [firstTerm: string, lastTerm: string];
 
 /** Marks a key that ends inside its compound, which a prefix scan must not count a second time. */
 const PARTIAL_MARKER = "=";

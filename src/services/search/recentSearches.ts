@@ -4,7 +4,7 @@ import type { KeyValueStore } from "../../types/storage";
 import { buildUserPath } from "../userStorage";
 
 /** One user's searches on this device, newest first. Callers make one change at a time. */
-export type RecentSearchStore = {
+type RecentSearchStore = {
   listSearches(): Promise<string[]>;
   addSearch(query: string): Promise<void>;
   removeSearches(queries: string[]): Promise<void>;

@@ -1,7 +1,7 @@
 import type { Token } from "./tokenizeText";
 
 /** A query compound with more tokens than this is matched as a phrase. */
-export const MAX_COMPOUND_TOKEN_COUNT = 6;
+const MAX_COMPOUND_TOKEN_COUNT = 6;
 
 /**
  * Returns the keys of the compound's parts that start at `startIndex`, shortest first. From the

@@ -6,7 +6,7 @@ import type { TextRange } from "../../../domain/textSection";
 const MAX_DIFF_EDIT_COUNT = 1_000;
 
 /** Half-open ranges of token indexes. One of them is empty for an insertion or a deletion. */
-export type TokenEdit = { oldRange: TextRange; newRange: TextRange };
+type TokenEdit = { oldRange: TextRange; newRange: TextRange };
 
 /** Returns the edits in order. At least one unchanged token separates two edits. */
 export function listTokenEdits(oldTokens: string[], newTokens: string[]): TokenEdit[] {

@@ -1,6 +1,6 @@
 import { MAIL_INBOX_URL } from "../../../dev/addresses";
 
-export type ReceivedMail = {
+type ReceivedMail = {
   to: { address: string }[];
   subject: string;
   text: string;
