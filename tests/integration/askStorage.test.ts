@@ -57,6 +57,15 @@ async function retrieveMemoryIds(userId: string, question: string) {
   return chunks.map(({ memoryId }) => memoryId);
 }
 
+/** Returns a unit vector whose cosine with `embedding` is `similarity`. */
+function buildQueryVector(embedding: number[], similarity: number) {
+  const scale = similarity / Math.hypot(...embedding);
+  const queryVector = embedding.map((value) => value * scale);
+  // The term vector is sparse, and a dimension that is 0 in `embedding` is orthogonal to it.
+  queryVector[embedding.indexOf(0)] = Math.sqrt(1 - similarity ** 2);
+  return queryVector;
+}
+
 function buildQuestion(memory: Memory, fields: Partial<StoredQuestion> = {}): StoredQuestion {
   return {
     id: randomUUID(),
@@ -122,7 +131,32 @@ describe("replaceMemoryChunks", () => {
 });
 
 describe("retrieveChunks", () => {
-  it("returns no chunk below MIN_COSINE_SIMILARITY", async () => {
+  it.each([
+    { similarity: 0.26, expectedCount: 1 },
+    { similarity: 0.24, expectedCount: 0 },
+  ])(
+    "compares a similarity of $similarity with the threshold of 0.25",
+    async ({ similarity, expectedCount }) => {
+      const memory = await storeMemory({}, [TRIP_NOTE]);
+      const [{ embedding }] = await readChunks(memory);
+      const queryVector = buildQueryVector(embedding.toArray(), similarity);
+
+      const chunks = await retrieveChunks(firestore, memory.userId, queryVector);
+
+      expect(chunks).toHaveLength(expectedCount);
+    },
+  );
+
+  it("returns the 8 nearest chunks, nearest first", async () => {
+    const other = await storeMemory({}, Array(10).fill(TRIP_NOTE));
+    const nearest = await storeMemory({ userId: other.userId }, ["School trip"]);
+
+    const memoryIds = await retrieveMemoryIds(other.userId, "School trip");
+
+    expect(memoryIds).toEqual([nearest.id, ...Array(7).fill(other.id)]);
+  });
+
+  it("returns no chunk of an unrelated memory", async () => {
     const { userId } = await storeMemory({}, ["Roast the leeks for 25 minutes, then add feta"]);
 
     expect(await retrieveMemoryIds(userId, "When are the tax deadlines?")).toEqual([]);
