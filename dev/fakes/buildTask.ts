@@ -1,5 +1,18 @@
 import type { Task } from "../../domain/task";
 
+export const TASK_FIELDS = {
+  memoryId: null,
+  title: "Call the plumber",
+  note: null,
+  area: "none",
+  dueAt: null,
+  remindOffsetMin: null,
+  reminderId: null,
+  snoozedUntil: null,
+  done: false,
+  doneAt: null,
+} as const;
+
 /** Returns an open task without a date, with `fields` in place of the defaults. */
 export function buildTask(fields: Partial<Task> = {}): Task {
   return {
@@ -8,16 +21,7 @@ export function buildTask(fields: Partial<Task> = {}): Task {
     createdAt: 0,
     updatedAt: 0,
     deletedAt: null,
-    memoryId: null,
-    title: "Call the plumber",
-    note: null,
-    area: "none",
-    dueAt: null,
-    remindOffsetMin: null,
-    reminderId: null,
-    snoozedUntil: null,
-    done: false,
-    doneAt: null,
+    ...TASK_FIELDS,
     ...fields,
   };
 }

@@ -4,9 +4,8 @@ import { isRecordingKind, memorySchema, type Memory } from "../../domain/memory"
 import { buildMemoryText } from "../../domain/memoryText";
 import type { TextPart, TextSection } from "../../domain/textSection";
 import { sliceText } from "../../domain/truncateText";
+import { buildTextSection } from "./buildTextSection";
 import type { FakeDocumentStore } from "./fakeDocumentStore";
-
-const SECTION_DEFAULTS = { pageIndex: null, startSec: null, isUnclear: false, spans: [] };
 
 type SectionInput = Pick<TextSection, "text"> & Partial<TextSection>;
 
@@ -62,7 +61,7 @@ export function createFakeProcessing(store: FakeDocumentStore): FakeProcessing {
   return {
     async completeProcessing(memoryId, sectionInputs = []) {
       const memory = await waitForMemory(memoryId);
-      const sections = sectionInputs.map((section) => ({ ...SECTION_DEFAULTS, ...section }));
+      const sections = sectionInputs.map(buildTextSection);
       const hasExtractedText = memory.kind !== "note" && sections.length > 0;
       const fields = hasExtractedText ? storeExtractedText(memory, sections) : {};
       updateMemory(memoryId, { ...fields, status: "ready", errorMessage: null, failedStep: null });

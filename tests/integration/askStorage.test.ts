@@ -4,6 +4,7 @@ import { range } from "es-toolkit";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildMemory } from "../../dev/fakes/buildMemory";
+import { buildTextSection } from "../../dev/fakes/buildTextSection";
 import { COLLECTIONS } from "../../domain/collections";
 import { MAX_RETRIEVED_CHUNK_COUNT } from "../../domain/limits";
 import type { Memory } from "../../domain/memory";
@@ -24,13 +25,7 @@ const { firestore } = functionServices;
 const TRIP_NOTE = "The school trip costs 40 on Friday";
 
 function storePages(memory: Memory, pages: string[]) {
-  const sections = pages.map((text, pageIndex) => ({
-    text,
-    pageIndex,
-    startSec: null,
-    isUnclear: false,
-    spans: [],
-  }));
+  const sections = pages.map((text, pageIndex) => buildTextSection({ text, pageIndex }));
   return replaceMemoryChunks(firestore, memory, buildMemoryText(sections));
 }
 

@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit";
 import { describe, expect, it, vi } from "vitest";
 
+import { buildTextSection } from "../../dev/fakes/buildTextSection";
 import { COLLECTIONS } from "../../domain/collections";
 import { MAX_INLINE_TEXT_LENGTH } from "../../domain/limits";
 import { replaceMemoryChunks } from "../../functions/src/chunks/memoryChunks";
@@ -29,7 +30,7 @@ const { firestore } = functionServices;
 const TASK_ID = "test-task";
 
 function buildPage(pageIndex: number, text = `Text ${pageIndex}`) {
-  const sections = [{ text, pageIndex, startSec: null, isUnclear: false, spans: [] }];
+  const sections = [buildTextSection({ text, pageIndex })];
   return { sections, pageImage: Buffer.from("image") };
 }
 

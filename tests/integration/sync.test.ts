@@ -9,10 +9,11 @@ import { afterAll, afterEach, expect, it, vi } from "vitest";
 
 import { createNodeLibraryServices } from "../../dev/backend/createNodeLibraryServices";
 import { signInClient, signUpClient } from "../../dev/backend/emulatorClient";
+import { TASK_FIELDS } from "../../dev/fakes/buildTask";
 import { MAX_TITLE_LENGTH } from "../../domain/limits";
 import { RECORD_PAGE_SIZE } from "../../src/services/sync/recordPullTarget";
 import { buildNewRecordFields } from "../../src/services/sync/syncedCollection";
-import { openDevice, TASK_FIELDS, waitUntil } from "../support/libraryDevice";
+import { openDevice, waitUntil } from "../support/libraryDevice";
 import { functionServices } from "./support/functionServices";
 
 const REFUSAL_MESSAGE = expect.stringContaining("didn't accept");

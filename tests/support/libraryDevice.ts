@@ -2,25 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { expect, onTestFinished, vi } from "vitest";
 
+import { TASK_FIELDS } from "../../dev/fakes/buildTask";
 import { createFakeLibraryServices } from "../../dev/fakes/createFakeLibraryServices";
 import { JPEG_MIME } from "../../domain/media";
 import { openLibrary } from "../../src/services/library/openLibrary";
 
 export const USER_ID = "user-1";
 export const ALL_MEMORIES = { area: null, offset: 0, limit: 10_000 };
-
-export const TASK_FIELDS = {
-  memoryId: null,
-  title: "Call the plumber",
-  note: null,
-  area: "none",
-  dueAt: null,
-  remindOffsetMin: null,
-  reminderId: null,
-  snoozedUntil: null,
-  done: false,
-  doneAt: null,
-} as const;
 
 export function waitUntil(assertion) {
   return vi.waitFor(assertion, { interval: 2, timeout: 60_000 });

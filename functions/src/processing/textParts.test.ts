@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { buildTextSection } from "../../../dev/fakes/buildTextSection";
 import { MAX_DOCUMENT_TEXT_LENGTH } from "../../../domain/limits";
 import { parseTextParts } from "../../../domain/textSection";
 import { splitSection } from "./splitSection";
@@ -10,13 +11,7 @@ const MAX_FIRESTORE_DOCUMENT_BYTES = 1024 * 1024;
 
 it("stores the longest text in parts that each fit a Firestore document", () => {
   const text = "€".repeat(MAX_DOCUMENT_TEXT_LENGTH);
-  const sections = splitSection({
-    text,
-    pageIndex: null,
-    startSec: null,
-    isUnclear: false,
-    spans: [],
-  });
+  const sections = splitSection(buildTextSection({ text }));
 
   const parts = buildTextParts(KEY, sections);
 

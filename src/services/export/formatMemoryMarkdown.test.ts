@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { buildTextSection } from "../../../dev/fakes/buildTextSection";
 import { buildMemoryText } from "../../../domain/memoryText";
 import { formatMemoryMarkdown } from "./formatMemoryMarkdown";
 
@@ -13,13 +14,9 @@ it("writes front matter, media links and one heading for each page", () => {
     fileName: null,
     durationSec: null,
   };
-  const sections = [0, 0, 1].map((pageIndex, index) => ({
-    text: `Section ${index}`,
-    pageIndex,
-    startSec: null,
-    isUnclear: false,
-    spans: [],
-  }));
+  const sections = [0, 0, 1].map((pageIndex, index) =>
+    buildTextSection({ text: `Section ${index}`, pageIndex }),
+  );
 
   const markdown = formatMemoryMarkdown(
     { memory, memoryText: buildMemoryText(sections) },

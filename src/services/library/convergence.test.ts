@@ -3,9 +3,10 @@ import { pick, sortBy } from "es-toolkit";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
+import { TASK_FIELDS } from "../../../dev/fakes/buildTask";
 import { createFakeBackend } from "../../../dev/fakes/createFakeLibraryServices";
 import { LIFE_AREAS } from "../../../domain/area";
-import { ALL_MEMORIES, TASK_FIELDS } from "../../../tests/support/libraryDevice";
+import { ALL_MEMORIES } from "../../../tests/support/libraryDevice";
 import {
   installSimulatedClock,
   launchSimulatedDevice,

@@ -1,8 +1,9 @@
 import { expect, it } from "vitest";
 
+import { TASK_FIELDS } from "../../../dev/fakes/buildTask";
 import { createFakeBackend } from "../../../dev/fakes/createFakeLibraryServices";
 import { JPEG_MIME } from "../../../domain/media";
-import { ALL_MEMORIES, TASK_FIELDS, USER_ID } from "../../../tests/support/libraryDevice";
+import { ALL_MEMORIES, USER_ID } from "../../../tests/support/libraryDevice";
 import { launchSimulatedDevice, waitUntilIdle } from "../../../tests/support/simulatedDevice";
 import { buildMemoryDirectoryPath } from "./memoryPaths";
 

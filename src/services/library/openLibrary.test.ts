@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import { expect, it, vi } from "vitest";
 
 import { buildMemory } from "../../../dev/fakes/buildMemory";
+import { buildTextSection } from "../../../dev/fakes/buildTextSection";
 import { createFakeLibraryServices } from "../../../dev/fakes/createFakeLibraryServices";
 import { MAX_INLINE_TEXT_LENGTH } from "../../../domain/limits";
 import {
@@ -113,7 +114,7 @@ it("shows the inline text until every text part has arrived", async () => {
   const device = await openDevice();
   const scan = buildMemory({ id: "scan", userId: USER_ID, kind: "scan", extractedText: "Inline" });
   function storePart(partIndex, text) {
-    const sections = [{ text, pageIndex: partIndex, startSec: null, isUnclear: false, spans: [] }];
+    const sections = [buildTextSection({ text, pageIndex: partIndex })];
     const part = { id: `scan_${partIndex}`, userId: USER_ID, memoryId: "scan", partIndex };
     const content = { partCount: 2, sectionsJson: JSON.stringify(sections) };
     device.remoteDatabase.setDocument("textParts", part.id, { ...part, ...content });

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { buildMemory } from "../../../dev/fakes/buildMemory";
+import { buildTextSection } from "../../../dev/fakes/buildTextSection";
 import { buildMemoryText } from "../../../domain/memoryText";
 import type { TextSection } from "../../../domain/textSection";
 import { buildNote, searchContents, sliceRanges } from "../../../tests/support/searchIndex";
@@ -9,8 +10,7 @@ import type { MemoryContent } from "../../types/memoryIndex";
 const FILLER = "some other words go here ";
 
 function buildSectionedMemory(sections: Partial<TextSection>[]) {
-  const defaults = { text: "", pageIndex: null, startSec: null, isUnclear: false, spans: [] };
-  const memoryText = buildMemoryText(sections.map((section) => ({ ...defaults, ...section })));
+  const memoryText = buildMemoryText(sections.map(buildTextSection));
   return { memory: buildMemory(), memoryText };
 }
 

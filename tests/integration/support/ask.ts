@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { httpsCallable } from "firebase/functions";
 
 import type { EmulatorClient } from "../../../dev/backend/emulatorClient";
+import { buildTextSection } from "../../../dev/fakes/buildTextSection";
 import { MAX_INLINE_TEXT_LENGTH } from "../../../domain/limits";
 import { isRecordingKind, type Memory } from "../../../domain/memory";
 import { buildMemoryText } from "../../../domain/memoryText";
@@ -30,14 +31,7 @@ export async function createProcessedMemory(
   fields: Pick<Memory, "id" | "userId" | "kind"> & Partial<Memory>,
   sectionFields: Partial<TextSection>[],
 ) {
-  const sections = sectionFields.map((section) => ({
-    text: "",
-    pageIndex: null,
-    startSec: null,
-    isUnclear: false,
-    spans: [],
-    ...section,
-  }));
+  const sections = sectionFields.map(buildTextSection);
   const { text } = buildMemoryText(sections);
   if (fields.kind === "note") {
     await createMemory({ ...fields, body: text });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { serverTimestamp } from "firebase/firestore";
 
 import { buildMemory } from "../../../dev/fakes/buildMemory";
+import { TASK_FIELDS } from "../../../dev/fakes/buildTask";
 import { buildCorrectionId } from "../../../domain/textSection";
 import { buildEmail, OWNER_ID } from "./rulesEnvironment";
 
@@ -41,19 +42,7 @@ export function buildScan(overrides = {}) {
 }
 
 export function buildTask(overrides = {}) {
-  return buildRecord({
-    memoryId: null,
-    title: "Call the plumber",
-    note: null,
-    area: "home",
-    dueAt: null,
-    remindOffsetMin: null,
-    reminderId: null,
-    snoozedUntil: null,
-    done: false,
-    doneAt: null,
-    ...overrides,
-  });
+  return buildRecord({ ...TASK_FIELDS, ...overrides });
 }
 
 export function buildCorrection({ id: memoryId, userId }, overrides = {}) {
