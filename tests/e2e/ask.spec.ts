@@ -20,7 +20,9 @@ async function saveReadyNote(page, note) {
   await goBack(page);
 }
 
-test("check 1: Ask in an empty account sends nothing and leads to Capture", async ({ page }) => {
+test("acceptance check 1: Ask in an empty account sends nothing and leads to Capture", async ({
+  page,
+}) => {
   const askRequests = [];
   page.on("request", (request) => request.url().endsWith("/ask") && askRequests.push(request));
 
@@ -32,7 +34,9 @@ test("check 1: Ask in an empty account sends nothing and leads to Capture", asyn
   expect(askRequests).toEqual([]);
 });
 
-test("check 5: the answer has the amount, and its chip opens the note", async ({ page }) => {
+test("acceptance check 5: the answer has the amount, and its chip opens the note", async ({
+  page,
+}) => {
   await saveReadyNote(page, { body: "The school trip costs 40 on Friday" });
 
   const answer = await askQuestion(page, "How much is the school trip?");
@@ -42,7 +46,7 @@ test("check 5: the answer has the amount, and its chip opens the note", async ({
   await expect(getHighlights(page)).toHaveText("The school trip costs 40 on Friday");
 });
 
-test("check 6: a question that no memory answers is declined", async ({ page }) => {
+test("acceptance check 6: a question that no memory answers is declined", async ({ page }) => {
   await saveReadyNote(page, { body: "Simmer the lentils with cumin for 25 minutes." });
 
   const response = page.waitForResponse(

@@ -18,7 +18,9 @@ import { chooseFiles, chooseLibraryImages, dragCropHandle } from "./support/capt
 
 test.beforeEach(({ page }) => signUp(page));
 
-test("refuses a 40 MB PDF with its size and uploads nothing", async ({ page }, testInfo) => {
+test("acceptance check 12: a 40 MB PDF is refused with its size, and nothing is uploaded", async ({
+  page,
+}, testInfo) => {
   const pdfPath = testInfo.outputPath("manual.pdf");
   await writeFile(pdfPath, Buffer.alloc(40 * BYTES_PER_MEGABYTE, "%PDF-1.7\n"));
   const requestUrls: string[] = [];

@@ -15,7 +15,7 @@ import {
 
 test.beforeEach(({ page }) => signUp(page));
 
-test("check 3: a note saved offline is local, and ready after reconnecting", async ({
+test("acceptance check 3: a note saved offline is local, and ready after reconnecting", async ({
   page,
   context,
 }) => {
@@ -32,7 +32,7 @@ test("check 3: a note saved offline is local, and ready after reconnecting", asy
   await waitUntilReady(page);
 });
 
-test("check 10: the Health chip shows only health memories", async ({ page }) => {
+test("acceptance check 10: the Health chip shows only health memories", async ({ page }) => {
   for (const note of [
     { body: "Blood test results", area: "Health" },
     { body: "Quarterly report", area: "Work" },
@@ -47,7 +47,9 @@ test("check 10: the Health chip shows only health memories", async ({ page }) =>
   await expect(page.getByTestId("memory-row")).toHaveText([/Blood test results/]);
 });
 
-test("check 11: deleting a memory keeps its task, without the link", async ({ page }) => {
+test("acceptance check 11: deleting a memory keeps its task, without the link", async ({
+  page,
+}) => {
   await saveNote(page, { title: "Boiler", body: "Book the annual service" });
   await getButton(page, "Make a task: Book the annual service").click();
   await expect(page.getByRole("link", { name: /Boiler/ })).toBeVisible();

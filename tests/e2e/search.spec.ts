@@ -10,7 +10,7 @@ import {
   signUp,
 } from "./support/app";
 
-test("offline search lists a note with the term highlighted and opens it at the match", async ({
+test("acceptance check 4: offline search lists a note with the term highlighted and opens it at the match", async ({
   page,
   context,
 }) => {

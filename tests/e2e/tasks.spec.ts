@@ -44,7 +44,7 @@ async function selectText(page, text) {
     }, text);
 }
 
-test("check 7: a selection in a transcript prefills a linked task", async ({ page }) => {
+test("acceptance check 7: a selection in a transcript prefills a linked task", async ({ page }) => {
   const credentials = generateCredentials();
   const voiceNote = SAMPLE_MEMORIES.find(({ kind }) => kind === "voice");
   await createAccountWithSamples(credentials, [{ ...voiceNote, id: randomUUID(), tasks: [] }]);
@@ -58,7 +58,9 @@ test("check 7: a selection in a transcript prefills a linked task", async ({ pag
   await expect(page.getByRole("link", { name: voiceNote.title })).toBeVisible();
 });
 
-test("check 8: a reminder arrives at the due time and opens its task", async ({ page }) => {
+test("acceptance check 8: a reminder arrives at the due time and opens its task", async ({
+  page,
+}) => {
   await createTaskDueInThreeMinutes(page);
   await expect(getNotifications(page)).toBeHidden();
 
@@ -68,7 +70,7 @@ test("check 8: a reminder arrives at the due time and opens its task", async ({ 
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(TITLE);
 });
 
-test("check 9: a task marked done sends no reminder", async ({ page }) => {
+test("acceptance check 9: a task marked done sends no reminder", async ({ page }) => {
   await createTaskDueInThreeMinutes(page);
   await page.getByRole("checkbox", { name: TITLE }).click();
   await expect(getVisibleText(page, "Done · 1")).toBeVisible();
