@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 
-import { getUserMessage, UserFacingError } from "../../domain/errors";
+import { getUserMessage } from "../../domain/errors";
+import { reportUnexpectedError } from "../services/reportUnexpectedError";
 import { showToast } from "../stores/feedbackStore";
 import { useServices } from "./useServices";
 
@@ -9,7 +10,7 @@ export function useShowError(): (error: unknown, defaultMessage: string) => void
   const { errorReporter } = useServices();
   return useCallback(
     (error, defaultMessage) => {
-      if (!(error instanceof UserFacingError)) errorReporter.reportError(error);
+      reportUnexpectedError(errorReporter, error);
       showToast(getUserMessage(error, defaultMessage));
     },
     [errorReporter],

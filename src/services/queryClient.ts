@@ -1,11 +1,11 @@
 import { QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
 import { throttle } from "es-toolkit";
 
-import { UserFacingError } from "../../domain/errors";
 import type { SyncedRecord } from "../../domain/record";
 import type { ErrorReporter, Unsubscribe } from "../types/backend";
 import type { SyncedCollection } from "../types/library";
 import type { MemoryIndex } from "../types/memoryIndex";
+import { reportUnexpectedError } from "./reportUnexpectedError";
 
 // A first sync commits many batches; lists refresh at this interval instead of after each one.
 const LIST_REFRESH_INTERVAL_MS = 250;
@@ -27,9 +27,7 @@ export function buildMemoryQueryKey(memoryId: string | null, ...parameters: unkn
 export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
-      onError(error) {
-        if (!(error instanceof UserFacingError)) errorReporter.reportError(error);
-      },
+      onError: (error) => reportUnexpectedError(errorReporter, error),
     }),
     defaultOptions: {
       queries: { networkMode: "always", staleTime: Infinity, retry: false },

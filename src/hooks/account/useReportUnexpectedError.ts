@@ -1,14 +1,9 @@
 import { useCallback } from "react";
 
-import { UserFacingError } from "../../../domain/errors";
+import { reportUnexpectedError } from "../../services/reportUnexpectedError";
 import { useServices } from "../useServices";
 
 export function useReportUnexpectedError(): (error: unknown) => void {
   const { errorReporter } = useServices();
-  return useCallback(
-    (error) => {
-      if (!(error instanceof UserFacingError)) errorReporter.reportError(error);
-    },
-    [errorReporter],
-  );
+  return useCallback((error) => reportUnexpectedError(errorReporter, error), [errorReporter]);
 }

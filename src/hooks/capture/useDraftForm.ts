@@ -11,8 +11,9 @@ import { useEffect } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { Keyboard } from "react-native";
 
-import { getUserMessage, SAVE_FAILURE_MESSAGE, UserFacingError } from "../../../domain/errors";
+import { getUserMessage, SAVE_FAILURE_MESSAGE } from "../../../domain/errors";
 import { saveDraft } from "../../services/capture/draftLifecycle";
+import { reportUnexpectedError } from "../../services/reportUnexpectedError";
 import { dismissToast } from "../../stores/feedbackStore";
 import { draftDetailsSchema, type CaptureDraft, type DraftDetails } from "../../types/captureDraft";
 import type { EditorControls } from "../useEditorSubmit";
@@ -48,9 +49,7 @@ export function useDraftForm(draft: CaptureDraft): DraftForm {
       dismissToast();
       Keyboard.dismiss();
     },
-    onError(error) {
-      if (!(error instanceof UserFacingError)) context.errorReporter.reportError(error);
-    },
+    onError: (error) => reportUnexpectedError(context.errorReporter, error),
   });
   const isSaving = isPending || isSuccess;
 

@@ -2,7 +2,6 @@ import { Mutex } from "async-mutex";
 import { delay } from "es-toolkit";
 
 import { deletionStatusSchema } from "../../../domain/account";
-import { UserFacingError } from "../../../domain/errors";
 import type { AuthUser } from "../../types/accountServices";
 import type { Unsubscribe } from "../../types/backend";
 import type { Library } from "../../types/library";
@@ -10,6 +9,7 @@ import type { LibraryServices } from "../../types/libraryServices";
 import type { AppServices } from "../../types/services";
 import { openLibrary } from "../library/openLibrary";
 import { releaseReminders } from "../reminders/releaseReminders";
+import { reportUnexpectedError } from "../reportUnexpectedError";
 import { clearUserStorage } from "../userStorage";
 import { readAppLockSetting } from "./appLockSetting";
 import { applyCurrentUser, readDeviceAccounts, updateDeviceAccounts } from "./deviceAccounts";
@@ -129,9 +129,7 @@ export function createSessionManager(
   function handleChange(): void {
     refreshState()
       .then(clearDeletedUsers)
-      .catch((error: unknown) => {
-        if (!(error instanceof UserFacingError)) errorReporter.reportError(error);
-      });
+      .catch((error: unknown) => reportUnexpectedError(errorReporter, error));
   }
 
   return {

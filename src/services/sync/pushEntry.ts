@@ -1,7 +1,8 @@
 import type { Semaphore } from "async-mutex";
 
-import { getUserMessage, NetworkError, UserFacingError } from "../../../domain/errors";
+import { getUserMessage, NetworkError } from "../../../domain/errors";
 import type { SyncedRecord } from "../../../domain/record";
+import { reportUnexpectedError } from "../reportUnexpectedError";
 import { computeCommit } from "./computeCommit";
 import type { EntryStore } from "./entryStore";
 import {
@@ -45,7 +46,7 @@ export async function pushEntry<T extends SyncedRecord>(
     const wasDeletedMeanwhile = entry?.type !== initialEntry?.type;
     if (wasDeletedMeanwhile) return "progressed";
     if (entry?.type !== "live" || !store.definition.showsPushFailure) throw error;
-    if (!(error instanceof UserFacingError)) context.errorReporter.reportError(error);
+    reportUnexpectedError(context.errorReporter, error);
     return "failed";
   }
 }
