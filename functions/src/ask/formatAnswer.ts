@@ -27,13 +27,13 @@ function prefixSavedDate(claim: CitedClaim, timeZone: string): EmphasizedText {
 }
 
 function formatDate(timestamp: number, timeZone: string): string {
-  const format = (zone: string): string =>
+  const formatInZone = (zone: string): string =>
     new Date(timestamp).toLocaleDateString("en-GB", { dateStyle: "medium", timeZone: zone });
   try {
-    return format(timeZone);
+    return formatInZone(timeZone);
   } catch {
     // A phone can report a time zone that this runtime's database lacks.
-    return format("UTC");
+    return formatInZone("UTC");
   }
 }
 

@@ -1,7 +1,7 @@
 import type { CropEdge, CropInsets, Size } from "../../types/captureDraft";
 
 /** A drag distance as a fraction of the image's width and height. */
-export type CropTranslation = { x: number; y: number };
+type CropTranslation = { x: number; y: number };
 
 export const MIN_CROP_FRACTION = 0.1;
 

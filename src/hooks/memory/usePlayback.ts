@@ -6,7 +6,7 @@ import { useAppLockStore } from "../../stores/appLockStore";
 import type { AudioPlayback, PlaybackStatus } from "../../types/readerServices";
 import { useServices } from "../useServices";
 
-export type Playback = Omit<PlaybackStatus, "isLoaded"> & {
+type Playback = Omit<PlaybackStatus, "isLoaded"> & {
   isReady: boolean;
   rate: number;
   play: () => void;

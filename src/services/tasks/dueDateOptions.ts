@@ -1,7 +1,7 @@
 import { addDays, isSameDay, isWeekend, nextMonday, nextSaturday, set } from "date-fns";
 import { uniqWith } from "es-toolkit";
 
-export type DueDateOption = { label: string; dueAt: number };
+type DueDateOption = { label: string; dueAt: number };
 
 const MORNING = { hours: 9, minutes: 0 };
 const EVENING = { hours: 18, minutes: 0 };

@@ -5,7 +5,7 @@ import type { Task } from "../../../domain/task";
 
 const GROUP_NAMES = ["Overdue", "Today", "Upcoming", "No date", "Done"] as const;
 
-export type TaskGroup = { name: (typeof GROUP_NAMES)[number]; tasks: Task[] };
+type TaskGroup = { name: (typeof GROUP_NAMES)[number]; tasks: Task[] };
 
 /** Returns the groups that have tasks, in display order. Days follow the device's time zone. */
 export function groupTasks(tasks: Task[], now: number): TaskGroup[] {
