@@ -68,3 +68,13 @@ it("saves an edit as a new note when the original was deleted meanwhile", async 
     { title: "Gate", preview: "Code 9902" },
   ]);
 });
+
+it("opens the editor once an unreadable draft is discarded", async () => {
+  const session = await createTestSession();
+  await session.services.keyValueStore.setItem(`users/${session.userId}/note-drafts/new`, "{");
+  await renderScreen(session, "NoteEditor");
+
+  await pressButton("Discard the unreadable draft");
+
+  expect(await screen.findByLabelText("Note")).toHaveDisplayValue("");
+});

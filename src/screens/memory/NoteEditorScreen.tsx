@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { formatCount } from "../../../domain/format";
 import { MAX_NOTE_BODY_LENGTH } from "../../../domain/limits";
 import type { Memory } from "../../../domain/memory";
+import { ActionButton } from "../../components/base/ActionButton";
 import { EditorLayout } from "../../components/base/EditorLayout";
 import { FormAreaPicker } from "../../components/base/FormAreaPicker";
 import { FormTextField } from "../../components/base/FormTextField";
@@ -48,10 +49,22 @@ export function NoteEditorScreen(props: RootScreenProps<"NoteEditor">): ReactNod
 }
 
 function NoteDraftLoader(props: NoteEditorProps): ReactNode {
-  const draftQuery = useStoredNoteDraft(props.memory?.id ?? null);
-  if (!draftQuery.isSuccess)
-    return <PendingContent query={draftQuery} onBack={props.navigation.goBack} />;
-  return <NoteEditor {...props} storedDraft={draftQuery.data} />;
+  const editedMemoryId = props.memory?.id ?? null;
+  const draftQuery = useStoredNoteDraft(editedMemoryId);
+  const draftStore = useNoteDraftStore(editedMemoryId);
+  if (draftQuery.isSuccess) return <NoteEditor {...props} storedDraft={draftQuery.data} />;
+  return (
+    <>
+      <PendingContent query={draftQuery} onBack={props.navigation.goBack} />
+      {draftQuery.isError && (
+        <ActionButton
+          variant="text"
+          label="Discard the unreadable draft"
+          onPress={() => void draftStore.deleteDraft().finally(draftQuery.refetch)}
+        />
+      )}
+    </>
+  );
 }
 
 function NoteEditor({

@@ -5,7 +5,7 @@ import { expect, it, onTestFinished, vi } from "vitest";
 import { createFakeLibraryServices } from "../../../dev/fakes/createFakeLibraryServices";
 import { openLibrary } from "../library/openLibrary";
 import { buildUserPath } from "../userStorage";
-import { listDrafts, retainDraft, saveDraft, storeDraft } from "./recordingDrafts";
+import { listDraftIds, retainDraft, saveDraft, storeDraft } from "./recordingDrafts";
 import { recoverRecordings } from "./recoverRecordings";
 
 const USER_ID = "user-1";
@@ -35,7 +35,7 @@ it("leaves no draft or draft file after a save", async () => {
 
   await saveDraft(context, DRAFT);
 
-  expect(await listDrafts(context)).toEqual([]);
+  expect(await listDraftIds(context)).toEqual([]);
   expect(await context.fileStore.listDirectory("Audio")).toEqual([]);
   expect(await context.fileStore.listDirectory(DRAFTS_PATH)).toEqual([]);
 });
@@ -53,7 +53,7 @@ it("removes a draft without audio and creates no memory", async () => {
 
   await recoverRecordings(context);
 
-  expect(await listDrafts(context)).toEqual([]);
+  expect(await listDraftIds(context)).toEqual([]);
   expect(await listMemories()).toEqual([]);
 });
 
@@ -74,7 +74,7 @@ it.each([
 
   expect(errors).toHaveLength(1);
   expect(await listMemories()).toMatchObject([{ id: DRAFT.id, durationSec: 20 }]);
-  expect(await listDrafts(context)).toEqual([]);
+  expect(await listDraftIds(context)).toEqual([]);
 });
 
 it("does not recover another user's recording", async () => {
@@ -83,7 +83,7 @@ it("does not recover another user's recording", async () => {
   const { memoryIds } = await recoverRecordings({ ...context, userId: "user-2" });
 
   expect(memoryIds).toEqual([]);
-  expect(await listDrafts(context)).toEqual([DRAFT]);
+  expect(await listDraftIds(context)).toEqual([DRAFT.id]);
 });
 
 it("moves a retained recording into the user's directory, from where it is recovered", async () => {
@@ -103,4 +103,13 @@ it("deletes a recording that stops after sign-out removed its draft", async () =
 
   expect(await context.fileStore.listDirectory("Audio")).toEqual([]);
   expect(await context.fileStore.listDirectory(DRAFTS_PATH)).toEqual([]);
+});
+
+it("recovers the other recordings when one draft is unreadable", async () => {
+  const { context } = await createDraftFixture();
+  await context.keyValueStore.setItem(`${DRAFTS_PATH}/damaged`, "{");
+
+  const result = await recoverRecordings(context);
+
+  expect(result).toEqual({ memoryIds: [DRAFT.id], errors: [expect.any(SyntaxError)] });
 });

@@ -34,16 +34,15 @@ export function storeDraft(context: DraftContext, draft: RecordingDraft): Promis
   return context.keyValueStore.setItem(buildDraftPath(context, draft), JSON.stringify(draft));
 }
 
-export async function listDrafts({
-  keyValueStore,
-  userId,
-}: DraftContext): Promise<RecordingDraft[]> {
+export async function listDraftIds({ keyValueStore, userId }: DraftContext): Promise<string[]> {
   const prefix = `${buildUserPath(userId, DRAFTS_SEGMENT)}/`;
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const entries = await keyValueStore.multiGet(keys);
-  return entries.flatMap(([, json]) =>
-    json ? [recordingDraftSchema.parse(JSON.parse(json))] : [],
-  );
+  return keys.map((key) => key.slice(prefix.length));
+}
+
+export async function readDraft(context: DraftContext, id: string): Promise<RecordingDraft | null> {
+  const json = await context.keyValueStore.getItem(buildDraftPath(context, { id }));
+  return json === null ? null : recordingDraftSchema.parse(JSON.parse(json));
 }
 
 /** Turns a draft into a memory and deletes it. Returns false if it held no audio. Can be repeated. */
@@ -98,6 +97,6 @@ async function moveAudioToUserDirectory(
 }
 
 /** Both the draft's key and the directory of its files. */
-function buildDraftPath({ userId }: DraftContext, { id }: RecordingDraft): string {
+function buildDraftPath({ userId }: DraftContext, { id }: Pick<RecordingDraft, "id">): string {
   return buildUserPath(userId, DRAFTS_SEGMENT, id);
 }

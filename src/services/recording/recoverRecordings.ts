@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { listDrafts, saveDraft, type DraftContext } from "./recordingDrafts";
+import { listDraftIds, readDraft, saveDraft, type DraftContext } from "./recordingDrafts";
 
 /** Drafts that a RecordingSession is still writing or saving, which recovery must not touch. */
 export const activeDraftIds = new Set<string>();
@@ -13,10 +13,11 @@ type RecoveryResult = { memoryIds: string[]; errors: unknown[] };
 export function recoverRecordings(context: DraftContext): Promise<RecoveryResult> {
   return recoveryMutex.runExclusive(async () => {
     const result: RecoveryResult = { memoryIds: [], errors: [] };
-    const drafts = (await listDrafts(context)).filter(({ id }) => !activeDraftIds.has(id));
-    for (const draft of drafts) {
+    const draftIds = (await listDraftIds(context)).filter((id) => !activeDraftIds.has(id));
+    for (const draftId of draftIds) {
       try {
-        if (await saveDraft(context, draft)) result.memoryIds.push(draft.id);
+        const draft = await readDraft(context, draftId);
+        if (draft && (await saveDraft(context, draft))) result.memoryIds.push(draft.id);
       } catch (error) {
         result.errors.push(error);
       }
