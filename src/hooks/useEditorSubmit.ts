@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { getUserMessage, SAVE_FAILURE_MESSAGE } from "../../domain/errors";
+import { reportUnexpectedError } from "../services/reportUnexpectedError";
 import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { useServices } from "./useServices";
 
 type EditorSubmitOptions<Values extends FieldValues, Result> = {
   form: UseFormReturn<Values>;
@@ -31,6 +33,7 @@ export function useEditorSubmit<Values extends FieldValues, Result>(
   options: EditorSubmitOptions<Values, Result>,
 ): EditorControls & { allowExit: () => void } {
   const navigation = useNavigation();
+  const { errorReporter } = useServices();
   const goBack = (): void => navigation.goBack();
   const {
     form,
@@ -51,6 +54,7 @@ export function useEditorSubmit<Values extends FieldValues, Result>(
       allowExit();
       onSaved(result);
     } catch (error) {
+      reportUnexpectedError(errorReporter, error);
       form.setError("root", { message: getUserMessage(error, SAVE_FAILURE_MESSAGE) });
     }
   });

@@ -14,6 +14,7 @@ import {
 } from "../../../domain/question";
 import { getDeviceTimeZone } from "../../services/getDeviceTimeZone";
 import { QUESTIONS_QUERY_KEY } from "../../services/queryClient";
+import { reportUnexpectedError } from "../../services/reportUnexpectedError";
 import { useAppLockStore } from "../../stores/appLockStore";
 import { useServices } from "../useServices";
 import { useLibrary } from "../useSession";
@@ -41,7 +42,7 @@ type Conversation = {
 const FOLLOW_UP_WINDOW_MS = millisecondsInHour;
 
 export function useConversation(): Conversation {
-  const { functionsClient } = useServices();
+  const { functionsClient, errorReporter } = useServices();
   const { questions } = useLibrary();
   const historyQuery = useQuery({
     queryKey: QUESTIONS_QUERY_KEY,
@@ -69,6 +70,7 @@ export function useConversation(): Conversation {
       if (useAppLockStore.getState().isLocked) return;
       AccessibilityInfo.announceForAccessibility(getAnswerText(question));
     } catch (error) {
+      reportUnexpectedError(errorReporter, error);
       setUnanswered(
         request,
         getUserMessage(error, "That question couldn't be answered. Try again."),
