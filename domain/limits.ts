@@ -1,4 +1,5 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_FILE_NAME_LENGTH = 255;
@@ -7,7 +8,7 @@ export const MAX_TASK_NOTE_LENGTH = 20_000;
 
 export const MAX_FILE_SIZE_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_SCAN_PAGE_COUNT = 30;
-export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+export const MAX_IMAGE_PIXEL_COUNT = 50 * PIXELS_PER_MEGAPIXEL;
 
 export const MAX_DOCUMENT_TEXT_LENGTH = 2_000_000;
 export const MAX_DOCUMENT_PAGE_COUNT = 500;

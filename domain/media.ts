@@ -7,6 +7,8 @@ export const PDF_MIME = "application/pdf";
 export const TXT_MIME = "text/plain";
 export const DOCX_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document";
 
+export const PDF_SIGNATURE = "%PDF-";
+
 export const mediaMimeSchema = z.enum([
   JPEG_MIME,
   PDF_MIME,

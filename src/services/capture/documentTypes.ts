@@ -3,12 +3,11 @@ import {
   DOCX_MIME,
   FILE_EXTENSIONS,
   PDF_MIME,
+  PDF_SIGNATURE,
   TXT_MIME,
   type MediaMime,
 } from "../../../domain/media";
 import type { SourceFile } from "../../types/captureServices";
-
-export const PDF_SIGNATURE = "%PDF-";
 
 const DOCUMENT_MIMES: MediaMime[] = [PDF_MIME, DOCX_MIME, TXT_MIME];
 const IMAGE_FORMATS = ["jpg", "jpeg", "png", "heic", "heif", "webp", "avif", "gif", "bmp"];

@@ -1,10 +1,11 @@
 import { UserFacingError } from "../../../domain/errors";
 import { assertFileSize } from "../../../domain/fileSize";
 import { MAX_FILE_NAME_LENGTH } from "../../../domain/limits";
+import { PDF_SIGNATURE } from "../../../domain/media";
 import { sliceText } from "../../../domain/truncateText";
 import type { SourceFile } from "../../types/captureServices";
 import type { CaptureContext } from "./captureContext";
-import { detectDocumentMime, PDF_SIGNATURE } from "./documentTypes";
+import { detectDocumentMime } from "./documentTypes";
 
 export function buildDocumentPath({ drafts }: CaptureContext, draftId: string): string {
   return drafts.buildFilePath(draftId, "document");

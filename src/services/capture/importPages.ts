@@ -1,5 +1,5 @@
 import { UserFacingError } from "../../../domain/errors";
-import { MAX_IMAGE_PIXEL_COUNT } from "../../../domain/limits";
+import { MAX_IMAGE_PIXEL_COUNT, PIXELS_PER_MEGAPIXEL } from "../../../domain/limits";
 import { NO_CROP, type DraftPage } from "../../types/captureDraft";
 import type { SourceImage } from "../../types/captureServices";
 import type { CaptureContext } from "./captureContext";
@@ -7,7 +7,6 @@ import { updatePage } from "./pageEdits";
 import { buildPagePaths, resizePage } from "./pageImages";
 import { assertCanAddPage, createPageLimitError, getRemainingPageCount } from "./pageLimit";
 
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const MAX_MEGAPIXELS = MAX_IMAGE_PIXEL_COUNT / PIXELS_PER_MEGAPIXEL;
 
 /**

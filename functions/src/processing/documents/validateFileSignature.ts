@@ -1,7 +1,12 @@
-import { DOCX_MIME, PDF_MIME, TXT_MIME, type MediaMime } from "../../../../domain/media";
+import {
+  DOCX_MIME,
+  PDF_MIME,
+  PDF_SIGNATURE,
+  TXT_MIME,
+  type MediaMime,
+} from "../../../../domain/media";
 import { createMislabelledError, createPasswordError } from "./documentErrors";
 
-const PDF_SIGNATURE = "%PDF-";
 const ZIP_SIGNATURE = "PK\x03\x04";
 // The container of both the old .doc format and an encrypted DOCX.
 const COMPOUND_FILE_SIGNATURE = "\xD0\xCF\x11\xE0";

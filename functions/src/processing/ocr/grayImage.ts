@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from "sharp";
 
 import { UserFacingError } from "../../../../domain/errors";
-import { MAX_IMAGE_PIXEL_COUNT } from "../../../../domain/limits";
+import { MAX_IMAGE_PIXEL_COUNT, PIXELS_PER_MEGAPIXEL } from "../../../../domain/limits";
 
 /** One byte a pixel, row by row. */
 export type GrayImage = { pixels: Uint8Array; width: number; height: number };
@@ -9,7 +9,6 @@ export type GrayImage = { pixels: Uint8Array; width: number; height: number };
 /** sharp also decodes SVG, whose rendering time the pixel limit does not bound. */
 const SUPPORTED_FORMATS = ["jpeg", "png", "webp"];
 const MAX_DECODED_PIXEL_COUNT = 8_000_000;
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 /** Applies the EXIF orientation, and shrinks the image to at most MAX_DECODED_PIXEL_COUNT. */
 export async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
