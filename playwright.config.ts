@@ -20,17 +20,19 @@ function findChromium(): string {
 
 export default defineConfig({
   projects: [
-    { name: "e2e", testDir: "tests/e2e" },
+    // Software rendering of animations took much of each test's time.
+    { name: "e2e", testDir: "tests/e2e", use: { contextOptions: { reducedMotion: "reduce" } } },
     {
       name: "screenshots",
       testDir: "tests/screenshots",
+      workers: 1,
       timeout: 480_000,
       use: { deviceScaleFactor: 1.5 },
     },
   ],
   outputDir: "build/playwright",
   reporter: "list",
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   webServer: { command: "tsx dev/backend/servePreview.mts", url: baseURL },

@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which halves the speed of a two-core machine.
+    maxWorkers: "100%",
     projects: [
       {
         test: {
