@@ -69,6 +69,22 @@ describe("the emphasised value", () => {
     expect(result.emphasized).toEqual(["£34.99"]);
   });
 
+  it("is the stated cost in a letter that words the subject differently", async () => {
+    const body = [
+      "Year 2 will visit the castle on 5 June.",
+      "The visit costs £9.50 per child.",
+      "Children may bring £2 for the gift shop.",
+    ].join("\n");
+
+    const result = await answer("How much is the school trip?", {
+      kind: "scan",
+      title: "School",
+      body,
+    });
+
+    expect(result.emphasized).toEqual(["£9.50"]);
+  });
+
   it("is the total of a bill", async () => {
     const body = "Fresh water    £96.10\nSewerage    £118.35\nTotal due    £214.45";
 

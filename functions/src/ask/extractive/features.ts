@@ -2,12 +2,15 @@ import { sumBy } from "es-toolkit";
 
 import type { MatchedStatement } from "./matchStatements";
 import type { TermMatches } from "./matchTerms";
-import type { ParsedQuestion } from "./parseQuestion";
+import type { ParsedQuestion, ValueType } from "./parseQuestion";
 
 /** One term of a logistic regression. A boolean measures 0 or 1. */
 export type Feature<Input> = { weight: number; measure(input: Input): number | boolean };
 
 export type FeatureInput = MatchedStatement & { question: ParsedQuestion };
+
+// Nothing but the value itself answers a question of these types.
+const EXACT_TYPES: (ValueType | null)[] = ["identifier", "phone", "email"];
 
 export function sumFeatures<Input>(features: Record<string, Feature<Input>>, input: Input): number {
   return sumBy(Object.values(features), ({ weight, measure }) => weight * Number(measure(input)));
@@ -29,7 +32,9 @@ export function measureVerbMatch({ question, ownMatches, contextMatches }: Featu
   return Math.max(...verbMatches) * computeCoverage(question, contextMatches);
 }
 
-/** Grows with the number of content words that do not merely repeat the question. */
-export function measureNewWords({ tokenMatches }: FeatureInput): number {
-  return Math.log1p(tokenMatches.filter((matches) => !matches.includes(1)).length);
+/** True if only a value can answer the question and the statement has none. */
+export function lacksExactValue({ question, values }: FeatureInput): boolean {
+  // A price inferred from the asked noun is uncertain: "benefit" and "fund" have other senses.
+  const asksHowMuch = question.valueType === "price" && question.askedNoun === null;
+  return (asksHowMuch || EXACT_TYPES.includes(question.valueType)) && values.ranges.length === 0;
 }

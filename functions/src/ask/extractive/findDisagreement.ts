@@ -9,9 +9,9 @@ import type { TermMatches } from "./matchTerms";
 import type { ParsedQuestion, QuestionTerm } from "./parseQuestion";
 import type { ScoredStatement } from "./scoreStatements";
 
-const MAX_SCORE_GAP = 2;
+const MAX_SCORE_GAP = 1;
 const MIN_REPEATED_SHARE = 0.55;
-const MIN_MATCH_STRENGTH = 0.65;
+const MIN_MATCH_STRENGTH = 0.5;
 const CHANGE_TERMS = new Set(
   "now new instead change move rebook reschedule rearrange postpone increase decrease rise"
     .split(" ")

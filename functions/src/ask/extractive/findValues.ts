@@ -22,6 +22,8 @@ export type AskedValues = {
   ranges: TextRange[];
   /** False when the values only might be of the asked type, as a bare number might be a price. */
   isCertain: boolean;
+  /** True when a price is asked for and the statement calls its amount a cost, fee or the like. */
+  isStatedCost: boolean;
 };
 
 type Candidates = { certain: TextRange[]; possible?: TextRange[] };
@@ -101,9 +103,12 @@ export function findAskedValues(
   const certainRanges = selectNew(
     certain.length > 0 ? certain : findLabelledValues(question, analysis),
   );
-  return certainRanges.length > 0
-    ? { ranges: certainRanges, isCertain: true }
-    : { ranges: selectNew(possible), isCertain: false };
+  const isCertain = certainRanges.length > 0;
+  return {
+    ranges: isCertain ? certainRanges : selectNew(possible),
+    isCertain,
+    isStatedCost: isCertain && question.valueType === "price" && mentionsCost(analysis, thesaurus),
+  };
 }
 
 function findCandidates(
@@ -126,10 +131,14 @@ function findPriceCandidates(analysis: AnalyzedText, thesaurus: Thesaurus): Cand
   ];
   if (prices.length > 0) return { certain: prices };
   const bareNumbers = findNumbers(analysis).filter((number) => !findUnit(analysis, number));
-  const mentionsCost = getContentTokens(analysis).some(({ lemma }) =>
+  return { certain: mentionsCost(analysis, thesaurus) ? bareNumbers : [], possible: bareNumbers };
+}
+
+/** True if the text has a word such as "costs", "fee" or "fare". */
+function mentionsCost(analysis: AnalyzedText, thesaurus: Thesaurus): boolean {
+  return getContentTokens(analysis).some(({ lemma }) =>
     thesaurus.lookUpWord(lemma).categories[0]?.has("cost"),
   );
-  return { certain: mentionsCost ? bareNumbers : [], possible: bareNumbers };
 }
 
 /** Finds what follows the asked noun in "Blood group: O negative" or "the password is otter". */

@@ -1,7 +1,7 @@
 import { isNoun } from "../../language/textAnalyzer";
 import {
   computeCoverage,
-  measureNewWords,
+  lacksExactValue,
   measureVerbMatch,
   sumFeatures,
   sumMatchedWeight,
@@ -9,52 +9,40 @@ import {
   type FeatureInput,
 } from "./features";
 import type { MatchedStatement } from "./matchStatements";
-import type { ParsedQuestion, QuestionTerm, ValueType } from "./parseQuestion";
+import type { ParsedQuestion, QuestionTerm } from "./parseQuestion";
 
-const BASE_LOG_ODDS = -2.6;
-// Nothing but the value itself answers a question of these types.
-const EXACT_TYPES: (ValueType | null)[] = ["identifier", "phone", "email"];
-// Values of the other types have a recognisable form, so their absence is strong evidence.
-const FREE_FORM_TYPES: (ValueType | null)[] = ["person", "name", "place", null];
-
-const FEATURES: Record<string, Feature<FeatureInput>> = {
-  similarity: { weight: 2.4, measure: ({ similarity }) => similarity },
+/** `npm run fit:ask` prints these weights. */
+export const ANSWER_FEATURES: Record<string, Feature<FeatureInput>> = {
+  intercept: { weight: 0, measure: () => 1 },
   contextWeight: {
-    weight: 1.6,
+    weight: 1,
     measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
   },
-  verbMatch: { weight: 2.1, measure: measureVerbMatch },
+  verbMatch: { weight: 2.8, measure: measureVerbMatch },
   ownCoverage: {
-    weight: 1.5,
+    weight: 1.2,
     measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
   },
-  newWords: { weight: 0.7, measure: measureNewWords },
-  missingNoun: { weight: -2.3, measure: (input) => measureMissingTerm(input, isNoun) },
+  missingNoun: { weight: -2.1, measure: (input) => measureMissingTerm(input, isNoun) },
   missingAskedNoun: {
-    weight: -1.1,
+    weight: -0.6,
     measure: (input) => measureMissingTerm(input, ({ isAsked }) => isAsked),
   },
-  missingName: {
-    weight: -1.4,
+  absentName: {
+    weight: -4.8,
     measure: (input) =>
-      measureMissingTerm(input, ({ isCapitalized, start }) => isCapitalized && start > 0),
+      measureMissingTerm(input, ({ isCapitalized, start }) => isCapitalized && start > 0) === 1,
   },
   lacksCertainValue: {
-    weight: -2.4,
+    weight: -1.5,
     measure: ({ question, values }) => question.valueType !== null && !values.isCertain,
-  },
-  lacksFormattedValue: {
-    weight: -2.7,
-    measure: ({ question, values }) =>
-      values.ranges.length === 0 && !FREE_FORM_TYPES.includes(question.valueType),
   },
 };
 
 /** Decides whether the best statement answers the question or only shares its topic. */
 export function isAnswer(question: ParsedQuestion, statement: MatchedStatement): boolean {
-  if (EXACT_TYPES.includes(question.valueType) && statement.values.ranges.length === 0)
-    return false;
-  return BASE_LOG_ODDS + sumFeatures(FEATURES, { ...statement, question }) > 0;
+  const input = { ...statement, question };
+  return !lacksExactValue(input) && sumFeatures(ANSWER_FEATURES, input) > 0;
 }
 
 /** How far the worst-matched of the selected terms is from a match, from 0 to 1. */

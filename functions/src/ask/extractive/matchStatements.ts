@@ -41,10 +41,10 @@ type Matcher = {
 };
 
 const OVERLAP_SIMILARITY_SCALE = 0.85;
-const IMPLIED_TERM_STRENGTH = 0.8;
+const IMPLIED_TERM_STRENGTH = 0.6;
 // Distances, in characters, at which a match counts for 1/e. A subject usually precedes its details.
-const PRECEDING_DECAY_LENGTH = 300;
-const FOLLOWING_DECAY_LENGTH = 150;
+const PRECEDING_DECAY_LENGTH = 600;
+const FOLLOWING_DECAY_LENGTH = 75;
 const LABEL_PATTERN = /^[^:\n]{1,30}(?=: )/;
 
 /** Returns the distinct statements of `chunks`, each memory's in the order of its text. */

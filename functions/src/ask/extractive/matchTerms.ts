@@ -9,14 +9,14 @@ import type { QuestionTerm } from "./parseQuestion";
 export type TermMatches = number[];
 
 const MISSPELLING_STRENGTH = 0.9;
-const PREFIX_STRENGTH = 0.7;
-const NARROWER_WORD_STRENGTH = 0.6;
+const PREFIX_STRENGTH = 0.9;
+const NARROWER_WORD_STRENGTH = 0.8;
 const MIN_MISSPELLING_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_KNOWN_PREFIX_LENGTH = 5;
 // A word more frequent than this has so many senses that its relations count for less.
-const SPECIFIC_WORD_RARITY = 0.7;
+const SPECIFIC_WORD_RARITY = 0.5;
 // Where the saved text uses the question's own word, a merely related word means something else.
 const REDUNDANT_RELATION_SCALE = 0.5;
 

@@ -42,8 +42,11 @@ export type ParsedQuestion = {
 const QUESTION_PHRASES: [ValueType, RegExp][] = [
   ["phone", /\b(?:phone|telephone|mobile|contact) number\b/gi],
   ["email", /\be-?mail address\b/gi],
-  ["price", /\bhow much(?= (?:is|are|was|were)\b|['’]s|.*\b(?:cost|charge|pay|owe|spend)\b)/gi],
-  ["price", /\bwhat(?= (?:do|does|did|will|would)\b.*\b(?:cost|charge|pay)\b)/gi],
+  [
+    "price",
+    /\bhow much(?= (?:is|are|was|were)\b|['’]s|.*\b(?:cost|charg|pay|paid|owe|spen[dt]))/gi,
+  ],
+  ["price", /\bwhat(?= (?:do|does|did|will|would)\b.*\b(?:cost|charge|pay)\b(?! for\W*$))/gi],
   ["duration", /\bhow (?:long|often|soon)\b/gi],
   ["quantity", /\bhow much\b|\bhow (?=(?:far|old|big|tall|high|wide|deep|heavy|fast)\b)/gi],
   ["count", /\bhow many\b/gi],
@@ -111,10 +114,16 @@ export function parseQuestion(models: LanguageModels, question: string): ParsedQ
     ],
     isImpliedByValue:
       TYPE_NOUNS.get(token.lemma) === valueType ||
-      (valueType === "price" && token.partOfSpeech === "VERB" && PRICE_VERBS.has(token.lemma)) ||
+      (valueType === "price" && isPriceVerb(token, tokens)) ||
       (token === askedNoun && (valueType === null || valueType === "quantity")),
   }));
   return { tokens, terms: uniqBy(terms, ({ term }) => term), valueType, askedNoun };
+}
+
+/** The tagger reads "charge" in "What does the gardener charge?" as a noun. */
+function isPriceVerb({ lemma, partOfSpeech }: Token, tokens: Token[]): boolean {
+  const isVerb = partOfSpeech === "VERB" || tokens.some((token) => token.lemma === "do");
+  return isVerb && PRICE_VERBS.has(lemma);
 }
 
 function isTerm(token: Token): boolean {
@@ -143,7 +152,7 @@ function findAskedNoun(tokens: Token[]): Token | null {
     remainder[0] !== tokens[pronounIndex + 1] &&
     remainder[phrase.length]?.partOfSpeech === "VERB"
   ) {
-    // In "What are the parents raising money for?" the phrase is the subject.
+    // Between an auxiliary and a verb, as in "What is Ana reading?", the phrase is the subject.
     return null;
   }
   // "What colour paint" asks for the colour.

@@ -3,7 +3,7 @@ import { intersection, windowed } from "es-toolkit";
 import { isNoun, type Token } from "../../language/textAnalyzer";
 import {
   computeCoverage,
-  measureNewWords,
+  lacksExactValue,
   measureVerbMatch,
   sumFeatures,
   sumMatchedWeight,
@@ -17,51 +17,49 @@ import type { ParsedQuestion } from "./parseQuestion";
 /** A difference of two scores is the log odds that one statement, not the other, is the answer. */
 export type ScoredStatement = MatchedStatement & { score: number };
 
-type Input = FeatureInput & { previous?: MatchedStatement; statements: MatchedStatement[] };
+export type RankingInput = FeatureInput & {
+  previous?: MatchedStatement;
+  statements: MatchedStatement[];
+};
 
 const ITEM_QUESTION_TOTAL_SCALE = 0.25;
 const TOTAL_ROW_PATTERN = /^(?:total|amount|balance)\b/i;
-const LEADING_PRONOUN_PATTERN = /^(?:\S+ ){0,3}(?:it|its|they|their|he|his|she|her|this|these)\b/i;
 
-const FEATURES: Record<string, Feature<Input>> = {
+/** `npm run fit:ask` prints these weights. */
+export const RANKING_FEATURES: Record<string, Feature<RankingInput>> = {
   // How well the statement and its surroundings match the question.
-  similarity: { weight: 6.1, measure: ({ similarity }) => similarity },
+  similarity: { weight: 6.6, measure: ({ similarity }) => similarity },
   contextWeight: {
-    weight: 2.7,
+    weight: 5.4,
     measure: ({ question, contextMatches }) => sumMatchedWeight(question, contextMatches),
   },
   ownCoverage: {
-    weight: 1.6,
+    weight: 1.7,
     measure: ({ question, ownMatches }) => computeCoverage(question, ownMatches),
   },
-  sharedWordPairs: { weight: 0.4, measure: measureSharedWordPairs },
+  sharedWordPairs: { weight: 0.3, measure: measureSharedWordPairs },
   headNounMatch: { weight: 1, measure: measureHeadNounMatch },
-  verbMatch: { weight: 1.2, measure: measureVerbMatch },
-  labelMatch: { weight: 1.1, measure: ({ labelMatches }) => Math.max(...labelMatches) },
+  verbMatch: { weight: 0.9, measure: measureVerbMatch },
+  labelMatch: { weight: 2, measure: ({ labelMatches }) => Math.max(...labelMatches) },
 
   // What the statement adds to the question.
-  newWords: { weight: 0.4, measure: measureNewWords },
-  hasCertainValue: { weight: 2.1, measure: ({ values }) => values.isCertain },
+  newWords: { weight: 0.3, measure: measureNewWords },
+  hasCertainValue: { weight: 2.8, measure: ({ values }) => values.isCertain },
+  lacksExactValue: { weight: -1.5, measure: lacksExactValue },
   valueProximity: {
-    weight: 3.3,
+    weight: 1.6,
     measure: (input) =>
       Math.max(0, ...input.values.ranges.map((range) => measureProximity(input, range))),
   },
-  totalRow: { weight: 5, measure: measureTotal },
+  statedCost: { weight: 1.8, measure: ({ values }) => values.isStatedCost },
+  totalRow: { weight: 5.5, measure: measureTotal },
 
   // How the statement continues the one before it.
-  isQuestion: { weight: -1.7, measure: ({ text }) => text.endsWith("?") },
+  isQuestion: { weight: -3.1, measure: ({ text }) => text.endsWith("?") },
   repliesToQuestion: {
-    weight: 1.8,
+    weight: 3.8,
     measure: ({ question, previous }) =>
       previous?.text.endsWith("?") ? computeCoverage(question, previous.textMatches) : 0,
-  },
-  refersToPrevious: {
-    weight: 0.6,
-    measure: ({ question, previous, text }) =>
-      previous && LEADING_PRONOUN_PATTERN.test(text)
-        ? computeCoverage(question, previous.textMatches)
-        : 0,
   },
 };
 
@@ -69,18 +67,25 @@ export function scoreStatements(
   question: ParsedQuestion,
   statements: MatchedStatement[],
 ): ScoredStatement[] {
+  return buildRankingInputs(question, statements).map((input) => ({
+    ...input,
+    score: sumFeatures(RANKING_FEATURES, input),
+  }));
+}
+
+export function buildRankingInputs(
+  question: ParsedQuestion,
+  statements: MatchedStatement[],
+): RankingInput[] {
   return statements.map((statement, index) => {
     const preceding = statements[index - 1];
     const previous = preceding?.chunk.memoryId === statement.chunk.memoryId ? preceding : undefined;
-    return {
-      ...statement,
-      score: sumFeatures(FEATURES, { ...statement, question, previous, statements }),
-    };
+    return { ...statement, question, previous, statements };
   });
 }
 
 /** In "the deposit for the kitchen", "deposit" picks the statement and "kitchen" only the memory. */
-function measureHeadNounMatch({ question, ownMatches }: Input): number {
+function measureHeadNounMatch({ question, ownMatches }: RankingInput): number {
   const [head] =
     windowed(question.tokens, 2).find(
       ([token, next]) => token && isNoun(token) && next?.partOfSpeech === "ADP",
@@ -88,7 +93,12 @@ function measureHeadNounMatch({ question, ownMatches }: Input): number {
   return ownMatches[question.terms.findIndex(({ term }) => term === head?.term)] ?? 0;
 }
 
-function measureSharedWordPairs({ question, analysis }: Input): number {
+/** Grows with the number of content words that do not merely repeat the question. */
+function measureNewWords({ tokenMatches }: RankingInput): number {
+  return Math.log1p(tokenMatches.filter((matches) => !matches.includes(1)).length);
+}
+
+function measureSharedWordPairs({ question, analysis }: RankingInput): number {
   return Math.sqrt(
     intersection(listWordPairs(question.tokens), listWordPairs(analysis.tokens)).length,
   );
@@ -102,7 +112,7 @@ function listWordPairs(tokens: Token[]): string[] {
 }
 
 /** A bill's total answers a question that names only its title, unless one item has that name. */
-function measureTotal({ question, text, chunk, contextMatches, statements }: Input): number {
+function measureTotal({ question, text, chunk, contextMatches, statements }: RankingInput): number {
   if (question.valueType !== "price" || !TOTAL_ROW_PATTERN.test(text)) return 0;
   const matchesAllTerms = (matches: number[]): boolean =>
     question.terms.every((term, index) => term.isImpliedByValue || matches[index] === 1);

@@ -14,13 +14,11 @@ type Candidate = SelectedPassage & { utility: number };
 
 // A passage's utility is the probability that it holds the answer, relative to the best
 // statement's, less these costs. The best statement's own characters are free.
-const CHARACTER_COST = 0.0002;
-const CERTAIN_VALUE_CHARACTER_COST = 0.003;
+const CHARACTER_COST = 0.00005;
+const CERTAIN_VALUE_CHARACTER_COST = 0.001;
 const CUT_SENTENCE_COST = 0.02;
 const SECOND_PASSAGE_COST = 0.1;
-const COMPETING_VALUE_COST = 0.1;
-// Above 1 because an answer often continues into the statements beside the best one.
-const SCORE_TEMPERATURE = 1.3;
+const COMPETING_VALUE_COST = 0.15;
 const QUOTATION_OVERHEAD_LENGTH = 3;
 
 /**
@@ -34,9 +32,7 @@ export function selectPassages(
 ): SelectedPassage[] {
   const segments = statements
     .filter((statement) => !isTitle(statement))
-    .flatMap((statement) =>
-      splitIntoSegments(statement, Math.exp((statement.score - best.score) / SCORE_TEMPERATURE)),
-    );
+    .flatMap((statement) => splitIntoSegments(statement, Math.exp(statement.score - best.score)));
   const candidates = uniq(statements.map(({ chunk }) => chunk))
     .flatMap((chunk) => listCandidates(chunk, segments, best, maxLength))
     .sort((first, second) => second.utility - first.utility);
