@@ -14,8 +14,8 @@ import { chunkSchema, type Chunk, type ChunkContent } from "./chunk";
 import { embedChunks, EMBEDDING_VERSION, getMemoryTitle } from "./embedding";
 import { splitIntoChunks } from "./splitIntoChunks";
 
-// Firestore's client needs about 1 MB of memory to serialise one vector.
-const EMBEDDING_BATCH_SIZE = 16;
+// Firestore's client needs about 1 MB to serialise one vector.
+const EMBEDDING_BATCH_SIZE = 4;
 const WRITE_BATCH_SIZE = 128;
 
 /** Makes a memory without text findable by its title. */

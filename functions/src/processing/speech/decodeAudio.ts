@@ -29,8 +29,13 @@ export async function* decodeFrames(audioPath: string, startFrame = 0): AsyncGen
   }
 }
 
-export async function decodeRange(audioPath: string, range: FrameRange): Promise<Int16Array> {
-  const samples = new Int16Array(countFrames(range) * FRAME_SAMPLE_COUNT);
+/** Returns a view of `sampleBuffer`, which must be long enough for `range`. */
+export async function decodeRange(
+  audioPath: string,
+  range: FrameRange,
+  sampleBuffer: Int16Array,
+): Promise<Int16Array> {
+  const samples = sampleBuffer.subarray(0, countFrames(range) * FRAME_SAMPLE_COUNT).fill(0);
   let sampleCount = 0;
   for await (const frame of decodeFrames(audioPath, range.start)) {
     samples.set(frame, sampleCount);

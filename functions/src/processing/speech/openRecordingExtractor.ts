@@ -1,5 +1,6 @@
 import type { Extractor } from "../extractor";
 import { alignSentences } from "./alignSentences";
+import { countFrames, FRAME_SAMPLE_COUNT } from "./audioFormat";
 import { buildParagraphs } from "./buildParagraphs";
 import { decodeFrames, decodeRange } from "./decodeAudio";
 import { findUtterances } from "./findUtterances";
@@ -8,9 +9,11 @@ import { openSpeechRecognizer } from "./moonshine/speechRecognizer";
 import { transcribeUtterance, type RecognizedRange } from "./transcribeUtterance";
 import { openVoiceActivityDetector } from "./voiceActivityDetector";
 
-/** Transcribes English speech. Only one segment's samples are in memory at a time. */
+/** Transcribes English speech. Segments share one sample buffer, so extract one at a time. */
 export async function openRecordingExtractor(audioPath: string): Promise<Extractor> {
   const segments = await planSegments(decodeFrames(audioPath));
+  const maxFrameCount = Math.max(...segments.map(countFrames));
+  const sampleBuffer = new Int16Array(maxFrameCount * FRAME_SAMPLE_COUNT);
   const detector = await openVoiceActivityDetector();
   const recognizer = await openSpeechRecognizer();
   return {
@@ -21,7 +24,7 @@ export async function openRecordingExtractor(audioPath: string): Promise<Extract
       if (!segment) {
         throw new RangeError(`unitIndex=${unitIndex} is outside unitCount=${segments.length}`);
       }
-      const samples = await decodeRange(audioPath, segment);
+      const samples = await decodeRange(audioPath, segment, sampleBuffer);
       const probabilities = await detector.computeSpeechProbabilities(samples);
       const utterances: RecognizedRange[] = [];
       for (const range of findUtterances(probabilities)) {

@@ -2,7 +2,7 @@ import { meanBy } from "es-toolkit";
 import { Tensor } from "onnxruntime-node";
 import { expect, it } from "vitest";
 
-import { readFrames } from "../audioFormat";
+import { FRAME_SAMPLE_COUNT, readFrames } from "../audioFormat";
 import { decodeRange } from "../decodeAudio";
 import { getOutputValues, openModelSession, readModelFile } from "../openModelSession";
 import {
@@ -31,7 +31,9 @@ async function runPackagedModel(modelPath: string, inputs: Record<string, Tensor
 
 async function encodeAudio() {
   const range = { start: 0, end: 100 };
-  const samples = readFrames(await decodeRange("tests/fixtures/voice-note.aac", range), range);
+  const sampleBuffer = new Int16Array(range.end * FRAME_SAMPLE_COUNT);
+  const decodedSamples = await decodeRange("tests/fixtures/voice-note.aac", range, sampleBuffer);
+  const samples = readFrames(decodedSamples, range);
   const input_values = new Tensor(samples, [1, samples.length]);
   return (await runPackagedModel(ENCODER_PATH, { input_values })).last_hidden_state;
 }
